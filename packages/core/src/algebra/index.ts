@@ -1,0 +1,3 @@
+export * from './cubic';
+export * from './polynomial';
+export * from './zeros';
