@@ -1,0 +1,4 @@
+export * from './differences';
+export * from './endpoints';
+export * from './errors';
+export * from './messages';

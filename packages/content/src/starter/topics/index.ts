@@ -1,0 +1,3 @@
+import { type Topic } from '../../documents';
+
+export const starterTopics: readonly Topic[] = [];
