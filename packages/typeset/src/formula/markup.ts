@@ -1,0 +1,25 @@
+import { type Drawing, EM, pathOf, setInline, setLines, viewBoxOf } from '../drawing';
+import { drawAuthorTex } from './authorTex';
+
+const escaped = (text: string): string => text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+
+const inEm = (length: number): string => (length / EM).toFixed(3);
+
+/** An inline `svg` element that takes the size and colour of the text around it and stands on its baseline. */
+export function svgMarkup(drawing: Drawing, label: string): string {
+  const letters = drawing.letters.map(
+    ({ x, y, size, text }) => `<text x="${x}" y="${y}" font-size="${size}" font-family="serif">${escaped(text)}</text>`,
+  );
+  return (
+    `<svg xmlns="http://www.w3.org/2000/svg" role="img" aria-label="${escaped(label)}" viewBox="${viewBoxOf(drawing)}"` +
+    ` width="${inEm(drawing.width)}em" height="${inEm(drawing.ascent + drawing.depth)}em" fill="currentColor"` +
+    ` overflow="visible" style="vertical-align:${inEm(-drawing.depth)}em">` +
+    `<path d="${pathOf(drawing)}"/>${letters.join('')}</svg>`
+  );
+}
+
+/** The author's TeX as markup, or null where it cannot be drawn. A display formula breaks to fit `widthInEm`. */
+export function texToSvg(tex: string, { display = false, widthInEm = Infinity } = {}): string | null {
+  const row = drawAuthorTex(tex, display);
+  return row && svgMarkup(display ? setLines([row], widthInEm * EM) : setInline(row), tex);
+}
