@@ -7,7 +7,7 @@ export const signOfLimit = (limit: Limit): 1 | -1 => (limit === '+∞' ? 1 : -1)
 
 const coordinates = (points: readonly Point<Real>[]): Real[] => points.flatMap(({ x, y }) => [x, y]);
 
-function valuesOf({ derivatives, zeros, extrema, inflection, limits }: Analysis, part: Part): Real[] {
+export function valuesOf({ derivatives, zeros, extrema, inflection, limits }: Analysis, part: Part): Real[] {
   switch (part) {
     case 'derivatives':
       return [...derivatives.f1, ...derivatives.f2, derivatives.f3];

@@ -1,2 +1,3 @@
-export * from './expected';
+export { expectedFor, matchesExpected } from './expected';
+export * from './generator';
 export * from './task';
