@@ -3,3 +3,4 @@ export { type Database } from './collections';
 export { getDatabase } from './getDatabase';
 export { newId } from './newId';
 export { type Live, type LiveQuery, useLiveQuery } from './useLiveQuery';
+export { mapped } from './mapped';

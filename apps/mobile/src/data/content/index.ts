@@ -1,0 +1,4 @@
+export type { SyncOutcome } from './runSync';
+export { refreshContent, startContentSync, useSyncState } from './sync';
+export { useTopicFor, useTopics } from './topics';
+export { useContent } from './useContent';
