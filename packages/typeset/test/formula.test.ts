@@ -46,7 +46,7 @@ describe('a piece', () => {
   });
 
   it('spaces a sign in mid-line as an operator, and at the start as a sign', () => {
-    const [first, second] = drawRows([[['-x', '-x']]])[0]![0]!;
+    const [first, second] = drawRows([[['-x', '{}-x']]])[0]![0]!;
     expect(second!.width - first!.width).toBeCloseTo(0.444 * EM, -1);
   });
 
@@ -80,7 +80,7 @@ describe('the author’s TeX', () => {
   it('is whole again after a broken formula', () => {
     const before = texToSvg('\\sin x');
     drawAuthorTex('\\begin{array}{c}\\left(', true);
-    expect(texToSvg('\\sin  x')!.replace('  x', ' x')).toBe(before);
+    expect(texToSvg('\\sin  x')).toBe(before);
   });
 
   it.each([
@@ -89,15 +89,24 @@ describe('the author’s TeX', () => {
     '\\underbrace{a+b+c}_{\\text{für}}',
     '\\boxed{x\\in\\mathbb{R}}',
   ])('draws %s with shapes alone', (tex) => {
-    const [piece] = drawAuthorTex(tex, true)![0]!;
+    const [piece] = drawAuthorTex(tex, true)!.row[0]!;
     expect(piece!.letters).toEqual([]);
     expect(pathOf(piece!)).toMatch(/^M[-\d .a-zM]+$/);
     expect(pathOf(piece!)).not.toContain('NaN');
   });
 
   it('parts at relations and terms, but not at a sign or within brackets', () => {
-    const row = drawAuthorTex('f(x) = -2(x - 1)(x + 2) + 3 = 0', true)!;
+    const { row } = drawAuthorTex('f(x) = -2(x - 1)(x + 2) + 3 = 0', true)!;
     expect(row.map((link) => link.map(({ shapes }) => shapes.length))).toEqual([[4], [13, 2], [2]]);
+  });
+
+  it.each([
+    ["f'(x) = 3x^2 - \\frac{1}{2}", 'f′(x) = 3x² − 1/2'],
+    ['x_{1,2} = -\\frac{p+1}{2} \\pm \\sqrt{D}', 'x_(1,2) = − (p + 1)/2 ± √D'],
+    ['\\sqrt[3]{x^{n-1}}', '³√(x^(n − 1))'],
+    ['\\begin{aligned}a&=1\\\\b&=2\\end{aligned}', 'a = 1; b = 2'],
+  ])('reads %s as plain text', (tex, text) => {
+    expect(drawAuthorTex(tex, true)!.text).toBe(text);
   });
 
   it('keeps text as text in markup', () => {

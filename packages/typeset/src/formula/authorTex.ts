@@ -1,7 +1,14 @@
 import { lru } from 'tiny-lru';
 import { type Drawing, type DrawnRow, EM } from '../drawing';
 import { flatten, type Frame, frameOf, PAGE, sizeOf } from './flatten';
-import { attributeOf, childrenOf, convert, type SvgNode } from './mathjax';
+import { attributeOf, characterOf, childrenOf, convert, type SvgNode } from './mathjax';
+import { plainTextOf } from './plainText';
+
+export interface AuthorFormula {
+  readonly row: DrawnRow;
+  /** For screen readers, which say its signs in their own language. */
+  readonly text: string;
+}
 
 export const AUTHOR_TEX_LIMITS = { characters: 2000, widthInEm: 200, heightInEm: 50 } as const;
 
@@ -17,8 +24,7 @@ const CLOSING = ')]}';
 function operatorOf(node: SvgNode | undefined): string | null {
   if (!node || attributeOf(node, 'data-mml-node') !== 'mo') return null;
   const [path] = childrenOf(node);
-  const code = path && attributeOf(path, 'data-c');
-  return code ? String.fromCodePoint(parseInt(code, 16)) : null;
+  return path ? characterOf(path) || null : null;
 }
 
 interface Run {
@@ -55,7 +61,7 @@ function outermost(node: SvgNode, outer: Frame): { nodes: SvgNode[]; frame: Fram
 const withLooseDots = (tex: string): string =>
   tex.replace(/[äöü]/g, (umlaut) => `${'aou'.charAt('äöü'.indexOf(umlaut))}\u0308`);
 
-function draw(tex: string, display: boolean): DrawnRow | null {
+function draw(tex: string, display: boolean): AuthorFormula | null {
   const svg = convert(withLooseDots(tex), display);
   const size = sizeOf(svg);
   const { widthInEm, heightInEm } = AUTHOR_TEX_LIMITS;
@@ -71,10 +77,10 @@ function draw(tex: string, display: boolean): DrawnRow | null {
     if (run.startsLink) links.push([]);
     links[links.length - 1]?.push({ ...size, ...ink, width: (starts[index + 1] ?? size.width) - start });
   });
-  return links.length > 0 ? links : null;
+  return links.length > 0 ? { row: links, text: plainTextOf(svg) } : null;
 }
 
-function drawGuarded(tex: string, display: boolean): DrawnRow | null {
+function drawGuarded(tex: string, display: boolean): AuthorFormula | null {
   if (tex.length > AUTHOR_TEX_LIMITS.characters || BLOCKED.test(tex)) return null;
   try {
     return draw(tex, display);
@@ -83,14 +89,14 @@ function drawGuarded(tex: string, display: boolean): DrawnRow | null {
   }
 }
 
-const drawn = lru<DrawnRow | null>(400);
+const drawn = lru<AuthorFormula | null>(400);
 
 /** Draws TeX that a person wrote. Null where it is broken, blocked or too large: show its source instead. */
-export function drawAuthorTex(tex: string, display: boolean): DrawnRow | null {
+export function drawAuthorTex(tex: string, display: boolean): AuthorFormula | null {
   const key = `${display} ${tex}`;
   const known = drawn.get(key);
   if (known !== undefined) return known;
-  const row = drawGuarded(tex, display);
-  drawn.set(key, row);
-  return row;
+  const formula = drawGuarded(tex, display);
+  drawn.set(key, formula);
+  return formula;
 }

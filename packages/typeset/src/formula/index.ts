@@ -1,3 +1,3 @@
-export { AUTHOR_TEX_LIMITS, drawAuthorTex } from './authorTex';
+export { AUTHOR_TEX_LIMITS, type AuthorFormula, drawAuthorTex } from './authorTex';
 export { svgMarkup, texToSvg } from './markup';
 export { drawPiece, drawRows } from './pieces';

@@ -20,6 +20,7 @@ export function svgMarkup(drawing: Drawing, label: string): string {
 
 /** The author's TeX as markup, or null where it cannot be drawn. A display formula breaks to fit `widthInEm`. */
 export function texToSvg(tex: string, { display = false, widthInEm = Infinity } = {}): string | null {
-  const row = drawAuthorTex(tex, display);
-  return row && svgMarkup(display ? setLines([row], widthInEm * EM) : setInline(row), tex);
+  const formula = drawAuthorTex(tex, display);
+  if (!formula) return null;
+  return svgMarkup(display ? setLines([formula.row], widthInEm * EM) : setInline(formula.row), formula.text);
 }

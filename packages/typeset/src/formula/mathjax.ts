@@ -31,6 +31,12 @@ export const childrenOf = (node: SvgNode): SvgNode[] =>
 
 export const attributeOf = (node: SvgNode, name: string): string | undefined => node.attributes[name];
 
+/** The character that a glyph draws, or '' for any other node. */
+export function characterOf(node: SvgNode): string {
+  const code = attributeOf(node, 'data-c');
+  return code ? String.fromCodePoint(parseInt(code, 16)) : '';
+}
+
 export const textOf = (node: SvgNode): string => adaptor.textContent(node);
 
 /** The `svg` element for some TeX. Throws where the TeX is broken. */

@@ -65,8 +65,6 @@ export function drawPiece(tex: string): Drawing {
   return fillIn(templateFor(shape), digits) ?? templateFor(tex);
 }
 
-/** Draws rows of links of pieces. The empty group gives a piece's leading sign the space that it has in mid-line. */
+/** Draws the rows, links and pieces of `toTexRows`. */
 export const drawRows = (rows: readonly (readonly (readonly string[])[])[]): DrawnRow[] =>
-  rows.map((row) =>
-    row.map((link, linkIndex) => link.map((piece, index) => drawPiece(linkIndex + index === 0 ? piece : `{}${piece}`))),
-  );
+  rows.map((row) => row.map((link) => link.map(drawPiece)));
