@@ -1,2 +1,6 @@
 export * from './analyse';
+export * from './intervals';
+export * from './lines';
 export * from './methods';
+export * from './newton';
+export * from './newtonStarts';

@@ -1,14 +1,11 @@
+import type { Locale } from '@curve-sketch/core/formula';
 import { type I18n, setupI18n } from '@lingui/core';
 import { compileMessage, type CompiledMessage } from '@lingui/message-utils/compileMessage';
 
 export const LANGUAGES = ['de', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
-/** How one student reads mathematics. */
-export interface Locale {
-  readonly language: Language;
-  readonly decimalSeparator: 'comma' | 'point';
-}
+export type { Locale };
 
 export const usualLocale = (language: Language): Locale => ({
   language,
