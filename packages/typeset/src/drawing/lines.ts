@@ -9,8 +9,8 @@ export const LINE_BOXES = {
   withFraction: { ascent: 1560, depth: 1000 },
 } as const;
 
-export const LINE_GAP = 200;
-const ROW_GAP = 350;
+const LINE_GAP = 200;
+export const ROW_GAP = 350;
 const INDENT = EM;
 /** Relations stand below each other only where that leaves most of the line to the work. */
 const WIDEST_HANGING_SHARE = 0.3;

@@ -1,0 +1,3 @@
+export { Formula } from './Formula';
+export { TexFormula } from './TexFormula';
+export { useTypesetter } from './typesetter';
