@@ -1,0 +1,10 @@
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { type Tab, type TabRoutes, tabs } from './routes';
+
+const config = {
+  screens: Object.fromEntries(
+    Object.entries<Tab>(tabs).map(([name, { home, paths }]) => [name, { initialRouteName: home, screens: paths }]),
+  ),
+} as LinkingOptions<TabRoutes>['config'];
+
+export const linking: LinkingOptions<TabRoutes> = { prefixes: ['curvesketch://'], config, getStateFromPath };
