@@ -1,4 +1,4 @@
-export type { SyncOutcome } from './runSync';
+export { backendAddress } from './backendAddress';
 export { refreshContent, startContentSync, useSyncState } from './sync';
 export { useTopicFor, useTopics } from './topics';
 export { useContent } from './useContent';

@@ -9,47 +9,44 @@ export interface Settings extends Locale, SchoolOptions {
   readonly showF2: boolean;
 }
 
-interface Choice<Value> extends Preference {
-  /** What the student chose, if anything. */
-  chosen(): Value | undefined;
-}
+export const SETTING_VALUES: { readonly [Name in keyof Settings]: readonly Settings[Name][] } = {
+  language: LANGUAGES,
+  decimalSeparator: ['comma', 'point'],
+  quadratic: ['pq', 'abc'],
+  division: ['horner', 'long'],
+  extremumTest: ['secondDerivative', 'signChange'],
+  showF1: [true, false],
+  showF2: [true, false],
+};
 
 // Each setting is stored on its own, so that two tabs never overwrite each other's choice of another one.
-function choiceOf<Value>(name: keyof Settings, values: readonly Value[]): Choice<Value> {
-  const preference = createPreference(`settings.${name}`);
-  return { ...preference, chosen: () => values.find((value) => String(value) === preference.get()) };
-}
+const stored = Object.fromEntries(
+  Object.keys(SETTING_VALUES).map((name) => [name, createPreference(`settings.${name}`)]),
+) as Record<keyof Settings, Preference>;
 
-const choices: { readonly [Name in keyof Settings]: Choice<Settings[Name]> } = {
-  language: choiceOf('language', LANGUAGES),
-  decimalSeparator: choiceOf('decimalSeparator', ['comma', 'point']),
-  quadratic: choiceOf('quadratic', ['pq', 'abc']),
-  division: choiceOf('division', ['horner', 'long']),
-  extremumTest: choiceOf('extremumTest', ['secondDerivative', 'signChange']),
-  showF1: choiceOf('showF1', [true, false]),
-  showF2: choiceOf('showF2', [true, false]),
-};
+const chosen = <Name extends keyof Settings>(name: Name): Settings[Name] | undefined =>
+  SETTING_VALUES[name].find((value) => String(value) === stored[name].get());
 
 function resolveSettings(): Settings {
   const device = deviceLocale();
-  const language = choices.language.chosen() ?? device.language;
+  const language = chosen('language') ?? device.language;
   const school = defaultSchoolOptions(language);
   return {
     language,
-    decimalSeparator: choices.decimalSeparator.chosen() ?? device.decimalSeparator,
-    quadratic: choices.quadratic.chosen() ?? school.quadratic,
-    division: choices.division.chosen() ?? school.division,
-    extremumTest: choices.extremumTest.chosen() ?? school.extremumTest,
-    showF1: choices.showF1.chosen() ?? false,
-    showF2: choices.showF2.chosen() ?? false,
+    decimalSeparator: chosen('decimalSeparator') ?? device.decimalSeparator,
+    quadratic: chosen('quadratic') ?? school.quadratic,
+    division: chosen('division') ?? school.division,
+    extremumTest: chosen('extremumTest') ?? school.extremumTest,
+    showF1: chosen('showF1') ?? false,
+    showF2: chosen('showF2') ?? false,
   };
 }
 
 const listeners = new Set<() => void>();
 let current = resolveSettings();
 
-for (const choice of Object.values(choices)) {
-  choice.subscribe(() => {
+for (const preference of Object.values(stored)) {
+  preference.subscribe(() => {
     current = resolveSettings();
     listeners.forEach((listener) => listener());
   });
@@ -64,7 +61,7 @@ export const getSettings = (): Settings => current;
 
 /** Applies at once. Returns whether the device has also remembered it. */
 export const setSetting = <Name extends keyof Settings>(name: Name, value: Settings[Name]): boolean =>
-  choices[name].set(String(value));
+  stored[name].set(String(value));
 
 /** The same object until a setting changes, so it can be a dependency of `useMemo`. */
 export const useSettings = (): Settings => useSyncExternalStore(subscribe, getSettings);

@@ -1,0 +1,2 @@
+export { StorageFailure } from './StorageFailure';
+export { useRefresh } from './useRefresh';
