@@ -1,0 +1,2 @@
+export { describePicture, describePoint } from './description';
+export { coordinatesText, plotWording, pointName } from './wording';
