@@ -82,7 +82,11 @@ export function drawOverlay(overlay: Overlay, f: Curve, view: View, margin: numb
       const rows = f.at(pointAt(view, [middle, 0]).x) > 0 ? [height, 0] : [0, height];
       const anchors = to - from < 24 ? [] : rows.map((y): Pixel => [middle, y]);
       const borders = [range.from, range.to].filter(Number.isFinite).map((x) => upright(x));
-      const drawing = drawLines(borders, STROKES.guide, wishFor(property && wording.property(property), anchors, 'aid'));
+      const drawing = drawLines(
+        borders,
+        STROKES.guide,
+        wishFor(property && wording.property(property), anchors, 'aid'),
+      );
       const tint: Shape[] = isTinted ? [{ kind: 'boxes', boxes: [band], fill: 'aid', opacity: 0.1 }] : [];
       return { ...drawing, shapes: [...tint, ...drawing.shapes] };
     }

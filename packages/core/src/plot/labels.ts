@@ -6,6 +6,7 @@ import {
   distance,
   encloses,
   grown,
+  holds,
   movedInto,
   nearestInBox,
   overlaps,
@@ -38,6 +39,7 @@ export interface Surroundings {
   /** Covered only where nothing better is near. */
   readonly curves: readonly Segment[];
   readonly numbers: readonly Box[];
+  readonly markers: readonly Pixel[];
 }
 
 // prettier-ignore
@@ -47,7 +49,15 @@ const ALL_GAPS = [...NEAR_GAPS, 18, 30, 46, 66, 90, 120];
 const LEADER_FROM = 12;
 
 /** Each flaw of a place, as the number of pixels that a label would rather move away. */
-const COSTS = { shorterWording: 34, onCurve: 44, onNumber: 9, leaderThroughLabel: 60, laterAnchor: 4 };
+const COSTS = {
+  laterWording: 5,
+  nameOnly: 42,
+  onCurve: 44,
+  onNumber: 9,
+  byOtherMarker: 50,
+  leaderThroughLabel: 60,
+  laterAnchor: 4,
+};
 
 function bestPlace(wish: LabelWish, around: Surroundings, labels: readonly Label[], fontSize: number): Label | null {
   const taken = [...around.taken, ...labels.map(({ box }) => grown(box, 1))];
@@ -60,7 +70,9 @@ function bestPlace(wish: LabelWish, around: Surroundings, labels: readonly Label
     const height = sizes.reduce((sum, size) => sum + size.height, 0);
     for (const gap of wish.isNeeded ? ALL_GAPS : NEAR_GAPS) {
       for (const [order, anchor] of wish.anchors.entries()) {
-        const base = rank * COSTS.shorterWording + order * COSTS.laterAnchor;
+        const base =
+          (rank > 0 && rank === wish.wordings.length - 1 ? COSTS.nameOnly : rank * COSTS.laterWording) +
+          order * COSTS.laterAnchor;
         if (base + gap >= least) break;
         for (const [across, down] of DIRECTIONS) {
           const reach = (wish.clearance + gap + 1) * (across && down && gap ? 0.8 : 1);
@@ -72,6 +84,10 @@ function bestPlace(wish: LabelWish, around: Surroundings, labels: readonly Label
           if (away < 0) continue;
           const leader: Segment | null = wish.isNeeded && away > LEADER_FROM ? [anchor, end] : null;
           let cost = base + away + COSTS.onNumber * around.numbers.filter((other) => overlaps(other, box)).length;
+          const seemsOthers = (marker: Pixel): boolean =>
+            distance(marker, centreOf(box)) < 0.8 * distance(anchor, centreOf(box)) ||
+            (marker !== anchor && holds(grown(box, wish.clearance + 4), marker));
+          if (cost < least && around.markers.some(seemsOthers)) cost += COSTS.byOtherMarker;
           if (leader && labels.some((other) => crosses(leader, other.box))) cost += COSTS.leaderThroughLabel;
           if (cost < least && lines.some((segment) => crosses(segment, box))) cost += COSTS.onCurve;
           if (cost < least) [best, least] = [{ box, wording, leader }, cost];

@@ -39,6 +39,9 @@ export function newtonOverlays(run: NewtonRun, tangents: number): Overlay[] {
 /** The view stays as it is for as long as a step fits and fills at least this share of it, either way. */
 const LEAST_SHARE = 0.07;
 
+/** Closer in, the curve and its tangent are one line, and there is nothing more to see. */
+const SMALLEST_STEP_SHOWN = 1e-4;
+
 const suits = (range: Range, step: Range): boolean =>
   step.from > range.from + spanOf(range) / 20 &&
   step.to < range.to - spanOf(range) / 20 &&
@@ -50,7 +53,9 @@ function rangeForTangent({ points: special, curves }: Picture, run: NewtonRun, l
   for (const [n, point] of points.slice(0, last + 1).entries()) {
     const x = rangeOver([point.x, points[n + 1]?.x ?? point.x]);
     const y = rangeOver([0, point.y]);
-    if (range && (spanOf(x) === 0 ? suits(range.y, y) : suits(range.x, x) && suits(range.y, y))) continue;
+    const hasArrived =
+      spanOf(x) < SMALLEST_STEP_SHOWN && Math.abs(point.y) < (range ? spanOf(range.y) * LEAST_SHARE : 0);
+    if (range && (hasArrived || (suits(range.x, x) && suits(range.y, y)))) continue;
     const across = widened(x, spanOf(x) * (n === 0 ? 1 : 0.6) || 2);
     const height = Math.abs(point.y || curves.f.at(point.x + 1)) || 1;
     const turns = special.filter((one) => one.x > across.from && one.x < across.to && Math.abs(one.y) < 4 * height);

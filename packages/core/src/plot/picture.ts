@@ -4,7 +4,7 @@ import { type CurveName, curvesOf, type PolynomialCurve } from './curve';
 import { type PlotPoint, specialPoints } from './points';
 import { automaticRange } from './ranges';
 import { type Stroke } from './shapes';
-import { type Range, type Viewport } from './viewport';
+import { type Range, rangeOver, spanOf, type Viewport } from './viewport';
 
 /** An aid drawn with the curve. */
 export type Overlay =
@@ -38,6 +38,15 @@ export function wholePicture(analysis: Analysis): Picture {
   const curves = curvesOf(analysis);
   const points = specialPoints(analysis);
   return { analysis, curves, shown: ['f'], points, overlays: [], range: automaticRange(curves.f, points) };
+}
+
+/** With other curves shown, and room for the vertex of f′ if that curve would otherwise stay out of view. */
+export function withCurves(picture: Picture, shown: readonly CurveName[]): Picture {
+  const { analysis, curves, range } = picture;
+  const vertices = shown.includes('f1') && analysis.extrema.length === 0 ? curves.f1.breaks.map(curves.f1.at) : [];
+  const room = spanOf(range.y) / 5;
+  const y = rangeOver([range.y.from, range.y.to, ...vertices.flatMap((vertex) => [vertex - room, vertex + room])]);
+  return { ...picture, shown, range: { x: range.x, y } };
 }
 
 /** The words and numerals of one student's plot. */

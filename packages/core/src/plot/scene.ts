@@ -1,6 +1,6 @@
 import { axesInView, axesOf } from './axes';
 import { CURVE_SYMBOLS, drawCurve, drawOverlay } from './drawing';
-import { type Box, boxAround, boxOf, encloses, grown, holds, overlaps } from './geometry';
+import { boxAround, boxOf, encloses, grown, holds, overlaps } from './geometry';
 import { type Label, type LabelWish, placeLabels } from './labels';
 import { FINGER_WIDTH, type Marker, markerPaint, markerRadius, markerShapes, markersOf } from './markers';
 import { type Picture, type Wording } from './picture';
@@ -15,9 +15,7 @@ export interface SceneOptions {
   readonly reach?: number;
   /** While the plot is dragged: the pixels to draw beyond each edge, so that the drawing can be moved as it is. */
   readonly margin?: number;
-  /** Parts of the plot that buttons cover. */
-  readonly covered?: readonly Box[];
-  readonly selected?: PlotPoint;
+  readonly selected?: readonly PlotPoint[];
 }
 
 export interface Scene extends View {
@@ -34,7 +32,7 @@ export interface Scene extends View {
 export const LABEL_FONT_SIZE = 13;
 
 export function sceneOf(picture: Picture, view: View, options: SceneOptions): Scene {
-  const { wording, fontSize = LABEL_FONT_SIZE, reach = FINGER_WIDTH, margin = 0, covered = [], selected } = options;
+  const { wording, fontSize = LABEL_FONT_SIZE, reach = FINGER_WIDTH, margin = 0, selected } = options;
   const plot = boxOf(view.size);
   const axes = axesOf(view, margin, wording, fontSize - 1);
 
@@ -50,9 +48,9 @@ export function sceneOf(picture: Picture, view: View, options: SceneOptions): Sc
     holds(grown(plot, margin + 12), centre),
   );
   const markers = drawnMarkers.filter(({ centre }) => holds(plot, centre));
-  const isSelected = ({ points }: Marker): boolean => points.some((point) => point === selected);
+  const isSelected = ({ points }: Marker): boolean => points.some((point) => selected?.includes(point));
   const radiusOf = (marker: Marker): number => markerRadius(marker) + (isSelected(marker) ? 5 : 0);
-  const taken = [...axes.taken, ...covered, ...drawnMarkers.map((one) => boxAround(one.centre, 2 * radiusOf(one)))];
+  const taken = [...axes.taken, ...drawnMarkers.map((one) => boxAround(one.centre, 2 * radiusOf(one)))];
 
   const wishes = markers.map((marker): LabelWish => ({
     anchors: [marker.centre],
@@ -67,6 +65,7 @@ export function sceneOf(picture: Picture, view: View, options: SceneOptions): Sc
     {
       bounds: grown(plot, -3),
       taken,
+      markers: markers.map(({ centre }) => centre),
       curves: drawings.flatMap(({ segments }) => segments),
       numbers: [...axes.numbers.x.texts, ...axes.numbers.y.texts].map(textBox).filter((box) => encloses(plot, box)),
     },
@@ -93,10 +92,11 @@ export function sceneOf(picture: Picture, view: View, options: SceneOptions): Sc
   const shapes: Shape[] = [
     ...axes.shapes,
     ...(margin === 0 ? axes.ends : []),
+    ...plated(numbers.filter(claimsRoom)),
     ...(aids ?? []),
     ...curves.flatMap((curve) => curve.shapes).reverse(),
     { kind: 'lines', lines: labels.flatMap(({ leader }) => (leader ? [leader] : [])), stroke: STROKES.past },
-    ...plated([...numbers.filter(claimsRoom), ...labels.flatMap(({ texts }) => texts)]),
+    ...plated(labels.flatMap(({ texts }) => texts)),
     ...(dots ?? []),
     ...halos,
     ...drawnMarkers.flatMap(markerShapes),
@@ -115,7 +115,7 @@ export function sceneOf(picture: Picture, view: View, options: SceneOptions): Sc
 const MOST_STRETCH = 1.2;
 
 /** Whether a scene, moved and scaled as it is, can stand in for a drawing of another viewport. */
-export function canStandIn(scene: Scene, viewport: Viewport): boolean {
+export function canStandIn(scene: View & Pick<Scene, 'margin'>, viewport: Viewport): boolean {
   const { scale, shift } = driftOf(scene, viewport);
   const [before, now] = [axesInView(scene), axesInView({ viewport, size: scene.size })];
   return (['x', 'y'] as const).every((axis) => {
