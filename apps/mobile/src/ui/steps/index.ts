@@ -1,0 +1,3 @@
+export { Findings, useSpokenFindings } from './Findings';
+export { StepList } from './StepList';
+export { spokenStep } from './spokenStep';
