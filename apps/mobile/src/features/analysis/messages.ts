@@ -22,16 +22,6 @@ export const messages = {
     de: '{count, plural, one {# Schritt} other {# Schritte}}',
   },
 
-  quadratic: { en: 'My school solves quadratics with', de: 'An meiner Schule rechnen wir mit der' },
-  pq: { en: 'pq formula', de: 'pq-Formel' },
-  abc: { en: 'abc formula', de: 'abc-Formel' },
-  division: { en: 'My school divides with', de: 'An meiner Schule teilen wir mit' },
-  horner: { en: 'Horner table', de: 'Horner-Schema' },
-  long: { en: 'Long division', de: 'Polynomdivision' },
-  extremumTest: { en: 'My school decides by', de: 'An meiner Schule prüfen wir mit' },
-  secondDerivative: { en: 'f″ test', de: 'f″-Kriterium' },
-  signChange: { en: 'Sign change', de: 'Vorzeichenwechsel' },
-
   start: { en: 'Start value x₀', de: 'Startwert x₀' },
   at: { en: 'Touching at x', de: 'Berührstelle x' },
   from: { en: 'From x', de: 'Von x' },

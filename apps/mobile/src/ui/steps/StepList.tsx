@@ -13,9 +13,11 @@ interface StepListProps {
   readonly highlighted?: number;
   /** The index of a step to scroll to. */
   readonly inView?: number;
+  /** What stands at the head of the step with this index, if anything. */
+  readonly headOf?: (index: number) => ReactNode;
 }
 
-export function StepList({ steps, masked, answerForm, highlighted, inView }: StepListProps): ReactElement {
+export function StepList({ steps, masked, answerForm, highlighted, inView, headOf }: StepListProps): ReactElement {
   const isOutlined = (index: number): boolean => index === (masked ?? highlighted);
   const isFramed = (index: number): boolean => isOutlined(index) || steps[index]?.isResult === true;
   return (
@@ -25,6 +27,7 @@ export function StepList({ steps, masked, answerForm, highlighted, inView }: Ste
           key={index}
           step={step}
           number={index + 1}
+          head={headOf?.(index)}
           isMasked={index === masked}
           isOutlined={isOutlined(index)}
           scrollsIntoView={index === inView}

@@ -18,12 +18,13 @@ interface StepRowProps {
   readonly isOutlined?: boolean;
   readonly scrollsIntoView?: boolean;
   readonly hasRuleAbove?: boolean;
+  readonly head?: ReactNode;
   /** Stands below the sentence. */
   readonly children?: ReactNode;
 }
 
 export const StepRow = memo(function StepRow(props: StepRowProps): ReactElement {
-  const { number, isMasked, isOutlined, scrollsIntoView, hasRuleAbove, children } = props;
+  const { number, isMasked, isOutlined, scrollsIntoView, hasRuleAbove, head, children } = props;
   const step = useMemo(() => (isMasked ? mask(props.step) : props.step), [props.step, isMasked]);
   const locale = useLocale();
   const { colors } = useTheme();
@@ -43,8 +44,13 @@ export const StepRow = memo(function StepRow(props: StepRowProps): ReactElement 
   return (
     <View role="listitem" ref={row} testID="step" aria-current={isOutlined ? 'step' : undefined}>
       <View style={[styles.rule, hasRuleAbove && { backgroundColor: colors.rule }]} />
+      {head ? <View style={styles.head}>{head}</View> : null}
       <View
-        style={[styles.frame, isResult && { backgroundColor: colors.panel }, isOutlined && { borderColor: colors.accent }]}
+        style={[
+          styles.frame,
+          isResult && { backgroundColor: colors.panel },
+          isOutlined && { borderColor: colors.accent },
+        ]}
       >
         <View style={styles.columns}>
           <View style={styles.margin}>
@@ -69,6 +75,7 @@ const EDGE = 1.5;
 
 const styles = StyleSheet.create({
   rule: { height: 1 },
+  head: { gap: space.s, paddingTop: space.m, paddingBottom: space.xs },
   frame: {
     gap: space.m,
     marginHorizontal: -space.s,

@@ -25,7 +25,7 @@ type Values = Partial<Record<InputName, Rational>>;
 
 export const inputText = (value: Rational, locale: Locale): string => withSeparator(exactText(value), locale);
 
-function defaultsFor(section: Section, method: Method, analysis: Analysis): Values {
+function defaultsFor(section: Section, method: Method | undefined, analysis: Analysis): Values {
   if (section === 'zeros' && method === 'newton') return { start: ZERO };
   if (section === 'tangent') return { at: defaultInputs(analysis).tangentAt };
   if (section === 'valueTable') return defaultInputs(analysis).table;
@@ -42,7 +42,7 @@ function problemsBetween({ from, to, step }: Values, analysis: Analysis): Partia
 
 /** The numbers that a section asks for: what the student typed, and the usual value where they typed nothing. */
 export function readInputs(
-  subject: { readonly section: Section; readonly method: Method; readonly analysis: Analysis },
+  subject: { readonly section: Section; readonly method: Method | undefined; readonly analysis: Analysis },
   typed: InputTexts,
   locale: Locale,
 ): SectionInputs {

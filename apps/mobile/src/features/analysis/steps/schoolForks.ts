@@ -1,9 +1,9 @@
 import { type Analysis } from '@curve-sketch/core/analysis';
 import { type SchoolOptions, type Section, type Step, type StepOptions, stepsFor } from '@curve-sketch/core/steps';
 
-export type SchoolChoice = keyof SchoolOptions;
+type SchoolChoice = keyof SchoolOptions;
 
-export const SCHOOL_CHOICES: { readonly [Name in SchoolChoice]: readonly SchoolOptions[Name][] } = {
+const SCHOOL_CHOICES: { readonly [Name in SchoolChoice]: readonly SchoolOptions[Name][] } = {
   division: ['horner', 'long'],
   quadratic: ['pq', 'abc'],
   extremumTest: ['secondDerivative', 'signChange'],
