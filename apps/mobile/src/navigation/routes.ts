@@ -3,6 +3,9 @@ import type { Section } from '@curve-sketch/core/steps';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
+/** The numbers that some sections ask for, as typed. */
+type SectionInputs = { start?: string; at?: string; from?: string; to?: string; step?: string };
+
 /**
  * Every screen and its parameters. They travel in the query of a URL, so they are all text, and a screen must cope
  * with any of them being missing or wrong. `f` is a term as the student typed it.
@@ -10,10 +13,10 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 export type Routes = {
   Input: { f?: string } | undefined;
   Overview: { f: string };
-  Steps: { f: string; section: Section; method?: Method; start?: string; role?: string };
+  Steps: { f: string; section: Section; method?: Method; role?: string } & SectionInputs;
   Compare: { f: string };
   NewtonCoach: { f: string; start?: string };
-  Graph: { f: string; section?: Section };
+  Graph: { f: string; section?: Section } & SectionInputs;
   Share: { f: string; label?: string };
   Exercises: undefined;
   Exercise: { id: string };

@@ -32,7 +32,6 @@ export const messages = {
     en: 'Between −10¹⁰ and 10¹⁰, at most {rows} rows',
     de: 'Zwischen −10¹⁰ und 10¹⁰, höchstens {rows} Zeilen',
   },
-  outOfRange: { en: 'Choose a number between −10¹⁰ and 10¹⁰.', de: 'Wähle eine Zahl zwischen −10¹⁰ und 10¹⁰.' },
   notAscending: { en: 'The end must be greater than the start.', de: 'Das Ende muss größer sein als der Anfang.' },
   stepNotPositive: { en: 'The step must be greater than 0.', de: 'Die Schrittweite muss größer als 0 sein.' },
   tooManyRows: {

@@ -4,7 +4,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MathField, Notice, space, Text, textSize, useAnnouncement, useLocale, useMessages } from '../../../ui';
 import { messages } from '../messages';
-import { type InputField, type InputName, type InputTexts } from './inputs';
+import { type InputField, type InputName, type InputTexts } from '../../../ui/sectionInputs';
 
 interface InputFieldsProps {
   readonly fields: readonly InputField[];

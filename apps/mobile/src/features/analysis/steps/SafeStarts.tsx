@@ -3,7 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, space, Text, Touchable, useLocale, useMessages, useTheme } from '../../../ui';
 import { messages } from '../messages';
-import { inputText } from './inputs';
+import { inputText } from '../../../ui/sectionInputs';
 
 interface SafeStartsProps {
   readonly analysis: Analysis;

@@ -16,7 +16,7 @@ import { type StudiedFunction, WithFunction } from '../WithFunction';
 import { Expansion } from './Expansion';
 import { FurtherLinks } from './FurtherLinks';
 import { InputFields } from './InputFields';
-import { type InputTexts, readInputs } from './inputs';
+import { type InputTexts, readInputs } from '../../../ui/sectionInputs';
 import { MethodSelector } from './MethodSelector';
 import { NewtonOutcome } from './NewtonOutcome';
 import { Picture } from './Picture';

@@ -1,4 +1,4 @@
-import { type Analysis, type Method, NEWTON_START_LIMIT, valueTable } from '@curve-sketch/core/analysis';
+import { type Analysis, type Method, valueTable } from '@curve-sketch/core/analysis';
 import { withSeparator } from '@curve-sketch/core/formula';
 import { parseRational, type Refusal } from '@curve-sketch/core/input';
 import { exactText, type Rational, ZERO } from '@curve-sketch/core/number';
@@ -7,7 +7,7 @@ import { type Locale } from '@curve-sketch/language/catalogue';
 
 export type InputName = 'start' | 'at' | 'from' | 'to' | 'step';
 export type InputTexts = Readonly<Partial<Record<InputName, string>>>;
-export type InputProblem = Refusal | 'outOfRange' | 'notAscending' | 'stepNotPositive' | 'tooManyRows';
+export type InputProblem = Refusal | 'notAscending' | 'stepNotPositive' | 'tooManyRows';
 
 export interface InputField {
   readonly name: InputName;
@@ -42,7 +42,7 @@ function problemsBetween({ from, to, step }: Values, analysis: Analysis): Partia
 
 /** The numbers that a section asks for: what the student typed, and the usual value where they typed nothing. */
 export function readInputs(
-  subject: { readonly section: Section; readonly method: Method | undefined; readonly analysis: Analysis },
+  subject: { readonly section: Section; readonly method?: Method; readonly analysis: Analysis },
   typed: InputTexts,
   locale: Locale,
 ): SectionInputs {
@@ -56,7 +56,6 @@ export function readInputs(
     }
     const parsed = parseRational(text);
     if (!parsed.ok) return { name, text, problem: parsed.refusal };
-    if (parsed.value.abs().gt(NEWTON_START_LIMIT)) return { name, text, problem: 'outOfRange' };
     values[name] = parsed.value;
     return { name, text };
   });
