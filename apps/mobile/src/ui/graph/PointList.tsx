@@ -64,8 +64,13 @@ export function PointList({ points, form, selection, onPick, onOpenSteps }: Poin
         const isFirstOpen = selection.points[0] === point;
         const sources = point.roles.map(({ name }) => SOURCES[name]);
         return (
-          <View key={position} style={[styles.entry, { borderColor: colors.rule }, isOpen && { backgroundColor: colors.panel }]}
-            onLayout={({ nativeEvent }) => isFirstOpen && list.current?.scrollTo({ y: nativeEvent.layout.y, animated: false })}>
+          <View
+            key={position}
+            style={[styles.entry, { borderColor: colors.rule }, isOpen && { backgroundColor: colors.panel }]}
+            onLayout={({ nativeEvent }) =>
+              isFirstOpen && list.current?.scrollTo({ y: nativeEvent.layout.y, animated: false })
+            }
+          >
             <Touchable
               testID="graph-point"
               label={describePoint(point, locale)}
@@ -77,7 +82,11 @@ export function PointList({ points, form, selection, onPick, onOpenSteps }: Poin
               <Marker idea={sources[sources.length - 1]?.idea ?? 'aid'} />
               <View style={styles.words}>
                 <Text style={styles.shrinks}>{pointName(point, locale)}</Text>
-                {!isOpen && <Text tone="quiet" style={styles.shrinks}>{coordinatesText(point, locale)}</Text>}
+                {!isOpen && (
+                  <Text tone="quiet" style={styles.shrinks}>
+                    {coordinatesText(point, locale)}
+                  </Text>
+                )}
               </View>
             </Touchable>
             {isOpen && (
@@ -88,7 +97,12 @@ export function PointList({ points, form, selection, onPick, onOpenSteps }: Poin
                     (source) =>
                       source &&
                       onOpenSteps && (
-                        <Button key={source.card} kind="plain" label={link(source.card)} onPress={() => onOpenSteps(source.card)} />
+                        <Button
+                          key={source.card}
+                          kind="plain"
+                          label={link(source.card)}
+                          onPress={() => onOpenSteps(source.card)}
+                        />
                       ),
                   )}
                 </View>

@@ -1,4 +1,12 @@
-import { fitted, type Picture, type PlotPoint, sceneOf, type Size, type Tapped, tappedAt } from '@curve-sketch/core/plot';
+import {
+  fitted,
+  type Picture,
+  type PlotPoint,
+  sceneOf,
+  type Size,
+  type Tapped,
+  tappedAt,
+} from '@curve-sketch/core/plot';
 import { describePicture } from '@curve-sketch/language/graph';
 import { type ReactElement, useLayoutEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,9 +1,8 @@
-import type { Picture } from '@curve-sketch/core/plot';
 import { type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Loading } from '../EmptyState';
 import { lazyModule, useLazyModule } from '../lazyModule';
-import { type GraphProps, type InteractiveGraphProps } from './props';
+import { type GraphProps, type InteractiveGraphProps, type ZoomablePictureProps } from './props';
 
 const plots = lazyModule(() => import('./plots'));
 
@@ -20,7 +19,7 @@ export function InteractiveGraph(props: InteractiveGraphProps): ReactElement {
 }
 
 /** Fills its parent with any picture, to pan and zoom. A new picture brings its own range. */
-export function ZoomablePicture(props: { readonly picture: Picture }): ReactElement {
+export function ZoomablePicture(props: ZoomablePictureProps): ReactElement {
   const loaded = useLazyModule(plots);
   return loaded ? <loaded.ZoomablePlot {...props} /> : <Loading />;
 }

@@ -1,4 +1,5 @@
 import type { Analysis } from '@curve-sketch/core/analysis';
+import type { Picture } from '@curve-sketch/core/plot';
 import type { Card, Section, StepOptions } from '@curve-sketch/core/steps';
 
 export interface GraphProps {
@@ -11,4 +12,10 @@ export interface GraphProps {
 
 export interface InteractiveGraphProps extends GraphProps {
   readonly onOpenSteps?: (card: Card) => void;
+}
+
+export interface ZoomablePictureProps {
+  readonly picture: Picture;
+  /** Stands beside the zoom buttons. */
+  readonly caption: string;
 }

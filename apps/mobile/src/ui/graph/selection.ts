@@ -1,11 +1,5 @@
 import { call, type Claim, roundedExpr, statement } from '@curve-sketch/core/formula';
-import {
-  type CurveName,
-  type Overlay,
-  type Picture,
-  type PlotPoint,
-  STROKES,
-} from '@curve-sketch/core/plot';
+import { type CurveName, type Overlay, type Picture, type PlotPoint, STROKES } from '@curve-sketch/core/plot';
 
 interface Reading {
   readonly curve: CurveName;
@@ -22,7 +16,12 @@ export const NO_SELECTION: Selection = { points: [] };
 
 /** The picture with the point that was read off, and its guides to both axes. */
 export function withReading(picture: Picture, point: PlotPoint, name: string): Picture {
-  const guide = (x: number, y: number): Overlay => ({ kind: 'segment', from: { x, y }, to: point, stroke: STROKES.guide });
+  const guide = (x: number, y: number): Overlay => ({
+    kind: 'segment',
+    from: { x, y },
+    to: point,
+    stroke: STROKES.guide,
+  });
   return {
     ...picture,
     overlays: [...picture.overlays, guide(point.x, 0), guide(0, point.y), { kind: 'dot', at: point, name }],
