@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
-  countChanges,
-  differencesBetween,
+  contentDiffers,
   type Draft,
-  hasChanges,
   type PublishRequest,
   type RestoreRequest,
   type SaveRequest,
@@ -46,8 +44,6 @@ const draftOf = (state: State): Draft => ({
   live: publicPart(state.live),
 });
 
-const differs = (left: Content, right: Content): boolean => hasChanges(countChanges(differencesBetween(left, right)));
-
 /** The author's draft, and its way into the releases. */
 export class Publisher {
   private constructor(
@@ -88,7 +84,7 @@ export class Publisher {
   publish({ revision, note = '' }: PublishRequest): Promise<Draft> {
     return this.change(revision, async (state) => {
       const content = contentOf(state);
-      if (!differs(state.live.content, content)) throw new Refused({ code: 'nothingToPublish' });
+      if (!contentDiffers(state.live.content, content)) throw new Refused({ code: 'nothingToPublish' });
       await this.requireVideos(content);
       return { ...state, live: await this.releases.add(state.live, { content, note, restoredFrom: null }) };
     });

@@ -23,6 +23,10 @@ async function flushFolder(path: string): Promise<void> {
 export class DataFolder {
   private constructor(readonly root: string) {}
 
+  static async exists(root: string): Promise<boolean> {
+    return (await stat(join(root, FORMAT_FILE)).catch(nullIfMissing)) !== null;
+  }
+
   static async open(root: string): Promise<DataFolder> {
     const folder = new DataFolder(resolve(root));
     const stored = await folder.readJson(FORMAT_FILE, v.object({ format: v.number() }));

@@ -68,3 +68,6 @@ export function countChanges({ exercises, topics, ...settings }: Differences): C
 }
 
 export const hasChanges = ({ added, changed, removed }: ChangeCounts): boolean => added + changed + removed > 0;
+
+export const contentDiffers = (before: Content, after: Content): boolean =>
+  hasChanges(countChanges(differencesBetween(before, after)));
