@@ -1,5 +1,19 @@
 import { type Zero } from '../algebra';
-import { add, compare, isQuadratic, isRational, rational, type Rational, type Real, roundTo } from '../number';
+import {
+  add,
+  compare,
+  decimalPlacesOf,
+  floorOfScaled,
+  isQuadratic,
+  isRational,
+  isZero,
+  powerOfTen,
+  rational,
+  type Rational,
+  type Real,
+  roundTo,
+  signOf,
+} from '../number';
 
 export const TOLERANCE = rational(1, 100);
 
@@ -13,12 +27,19 @@ export function isWithin(given: Real, expected: Real, tolerance: Rational = TOLE
   return compare(other, add(middle, tolerance.neg())) >= 0 && compare(other, add(middle, tolerance)) <= 0;
 }
 
-export const areWithin = (given: readonly Real[], expected: readonly Real[]): boolean =>
+export const pairUp = <Given, Expected>(
+  given: readonly Given[],
+  expected: readonly Expected[],
+  fits: (given: Given, expected: Expected) => boolean,
+): boolean =>
   given.length === expected.length &&
   given.every((value, index) => {
     const partner = expected[index];
-    return partner !== undefined && isWithin(value, partner);
+    return partner !== undefined && fits(value, partner);
   });
+
+export const areWithin = (given: readonly Real[], expected: readonly Real[]): boolean =>
+  pairUp(given, expected, isWithin);
 
 export const ascending = (values: readonly Real[]): Real[] => [...values].sort(compare);
 
@@ -30,3 +51,20 @@ export const zeroLists = (zeros: readonly Zero[]): [Real[], Real[]] => [
 
 export const areTheZeros = (given: readonly Real[], zeros: readonly Zero[]): boolean =>
   zeroLists(zeros).some((list) => areWithin(ascending(given), list));
+
+/** Whether `given` is `expected` rounded to at most so many places, or cut off after its first decimals. */
+export function isRoundingOf(given: Real, expected: Real, mostPlaces: number): boolean {
+  if (!isRational(given)) return false;
+  const places = decimalPlacesOf(given);
+  if (places > mostPlaces) return false;
+  if (isZero(given)) return isZero(roundTo(expected, 1));
+  const scale = powerOfTen(Math.max(places, 1));
+  const cutOff = rational(floorOfScaled(expected, scale) + (signOf(expected) < 0 ? 1n : 0n), scale);
+  return given.equals(roundTo(expected, places)) || (given.equals(cutOff) && !isTenthsOrCoarser(expected));
+}
+
+const isTenthsOrCoarser = (value: Real): boolean => isRational(value) && decimalPlacesOf(value) <= 1;
+
+/** Right, or wrong only through rounding to one decimal or none. */
+export const isRoughly = (given: Real, expected: Real): boolean =>
+  isWithin(given, expected) || isRoundingOf(given, expected, 1);
