@@ -1,0 +1,2 @@
+export * from './diagnoses';
+export * from './tasks';
