@@ -1,9 +1,10 @@
 import type { RxCollection, RxCollectionCreator, RxDatabase } from 'rxdb/plugins/core';
 import { cachedContent } from '../content/collection';
+import { attempts, attemptSummary } from '../practice/collections';
 import { savedFunctions } from '../saved/collection';
 
 /** A changed schema needs a higher `version` and an entry in its `migrationStrategies`, or RxDB refuses to open. */
-export const collections = { savedFunctions, cachedContent };
+export const collections = { savedFunctions, cachedContent, attempts, attemptSummary };
 
 type CollectionOf<Creator> = Creator extends RxCollectionCreator<infer Doc> ? RxCollection<Doc> : never;
 
