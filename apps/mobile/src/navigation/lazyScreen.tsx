@@ -1,5 +1,5 @@
 import { type ComponentType, type ReactElement } from 'react';
-import { type LazyModule, lazyModule, Loading, useLazyModule } from '../ui';
+import { idle, type LazyModule, lazyModule, Loading, useLazyModule } from '../ui';
 
 const registered: LazyModule<unknown>['load'][] = [];
 
@@ -14,9 +14,6 @@ export function lazyScreen<Props extends object>(
     return module ? <module.default {...props} /> : <Loading />;
   };
 }
-
-const idle = (): Promise<unknown> =>
-  new Promise((resolve) => ('requestIdleCallback' in globalThis ? requestIdleCallback(resolve) : setTimeout(resolve)));
 
 /** Loads the screens one by one while the student is not typing, so that a tap finds its screen ready. */
 export async function prefetchScreens(isWanted: () => boolean): Promise<void> {

@@ -4,6 +4,7 @@ export { Choice, type ChoiceOption } from './Choice';
 export { EmptyState, Loading } from './EmptyState';
 export { Field } from './Field';
 export { Icon, type IconSource } from './Icon';
+export { idle } from './idle';
 export { useKeypad } from './keypad/controller';
 export { type KeypadLayout } from './keypad/layouts';
 export { MathField, type MathFieldHandle } from './keypad/MathField';

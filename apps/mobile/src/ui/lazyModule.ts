@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { createStore, type Store, useStore } from './store';
+import { createStore, type Store, useStore } from '../store';
 
 /**
  * Code that stays out of the first download. Unlike `React.lazy`, it renders at once when it was loaded ahead, and a

@@ -1,14 +1,48 @@
-import { type ReactElement, useState } from 'react';
+import Eraser from 'lucide-react-native/icons/eraser';
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { type ScreenProps } from '../../navigation/routes';
-import { Button, MathField, Screen } from '../../ui';
+import { Button, IconButton, Screen, ScreenList, space, useMessages } from '../../ui';
+import { Examples } from './Examples';
+import { Fields } from './Fields';
+import { messages } from './messages';
+import { Preview } from './Preview';
+import { useDraft } from './useDraft';
 
-export function InputScreen({ navigation }: ScreenProps<'Input'>): ReactElement {
-  const [term, setTerm] = useState('');
+export function InputScreen({ navigation, route }: ScreenProps<'Input'>): ReactElement {
+  const t = useMessages(messages);
+  const draft = useDraft(route.params?.f);
+  // A key shows in its field first, and the typesetting follows.
+  const previewed = useDeferredValue(draft);
+  const { clear } = draft;
+  const clearButton = useMemo(
+    () => <IconButton icon={Eraser} label={t('clear')} testID="clear" onPress={clear} />,
+    [t, clear],
+  );
+
+  const analyse = (): void => {
+    if (draft.cubic) navigation.navigate('Overview', { f: draft.term });
+  };
+
   return (
     <Screen
-      actions={<Button label="Analyse" testID="analyse" onPress={() => navigation.navigate('Overview', { f: term })} />}
+      scroll={false}
+      headerActions={clearButton}
+      actions={<Button label={t('analyse')} disabled={!draft.cubic} testID="analyse" onPress={analyse} />}
     >
-      <MathField label="f(x)" layout="term" testID="term" value={term} onChangeText={setTerm} />
+      <ScreenList
+        data={[]}
+        renderItem={() => null}
+        ListHeaderComponent={
+          <View style={styles.form}>
+            <Preview draft={previewed} />
+            <Fields draft={draft} onSubmit={analyse} />
+            <Examples onPick={draft.load} />
+          </View>
+        }
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ form: { gap: space.m } });

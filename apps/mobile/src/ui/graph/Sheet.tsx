@@ -10,7 +10,7 @@ import {
 } from '@curve-sketch/core/plot';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { useStore } from '../store';
+import { useStore } from '../../store';
 import { useTheme } from '../theme';
 import { type Camera, SHEET_MARGIN } from './camera';
 import { Chart } from './chart/Chart';

@@ -11,7 +11,7 @@ import { describePicture } from '@curve-sketch/language/graph';
 import { type ReactElement, useLayoutEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../locale';
-import { createStore, useStore } from '../store';
+import { createStore, useStore } from '../../store';
 import { type Camera, viewThrough } from './camera';
 import { desktopHandlers, surfaceStyle } from './desktop';
 import { Sheet } from './Sheet';

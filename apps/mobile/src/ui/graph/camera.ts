@@ -9,7 +9,7 @@ import {
   type Viewport,
 } from '@curve-sketch/core/plot';
 import type { Point } from '@curve-sketch/core/analysis';
-import { createStore, type Store } from '../store';
+import { createStore, type Store } from '../../store';
 
 /** The pixels drawn beyond each edge during a drag. Between two drawings a frame only moves the sheet. */
 export const SHEET_MARGIN = 256;

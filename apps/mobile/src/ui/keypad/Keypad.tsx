@@ -2,7 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useMessages } from '../locale';
 import { keepsFocus } from '../platform';
-import { useStore } from '../store';
+import { useStore } from '../../store';
 import { space, useTheme } from '../theme';
 import { useKeypad } from './controller';
 import { Key, type KeyAction } from './Key';

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { createStore, type Store } from '../store';
+import { createStore, type Store } from '../../store';
 import { type Edit } from './editing';
 import { type KeypadLayout } from './layouts';
 

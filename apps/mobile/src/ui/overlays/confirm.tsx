@@ -2,7 +2,7 @@ import { type ReactElement } from 'react';
 import { Button } from '../Button';
 import { useMessages } from '../locale';
 import { messages } from '../messages';
-import { createStore, useStore } from '../store';
+import { createStore, useStore } from '../../store';
 import { Text } from '../Text';
 import { Dialog } from './Dialog';
 

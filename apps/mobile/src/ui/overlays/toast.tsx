@@ -6,7 +6,7 @@ import { IconButton } from '../Button';
 import { useMessages } from '../locale';
 import { messages } from '../messages';
 import { announce } from '../platform';
-import { createStore, useStore } from '../store';
+import { createStore, useStore } from '../../store';
 import { Text } from '../Text';
 import { sizes, space, useTheme } from '../theme';
 import { Touchable } from '../Touchable';

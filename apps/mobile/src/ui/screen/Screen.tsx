@@ -6,7 +6,7 @@ import { ButtonsGrow } from '../Button';
 import { createKeypadController, KeypadContext } from '../keypad/controller';
 import { Keypad } from '../keypad/Keypad';
 import { ToastHost } from '../overlays/toast';
-import { useStore } from '../store';
+import { useStore } from '../../store';
 import { space, useIsFlat, useIsWide, useTheme } from '../theme';
 import { column } from './column';
 import { createScroller, ScrollerContext } from './scroller';

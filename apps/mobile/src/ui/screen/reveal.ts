@@ -1,13 +1,12 @@
-import { type ScrollViewHandle } from './scroller';
-import { type InputHandle } from '../LabelledInput';
 import { space } from '../theme';
+import { type Measurable, type ScrollViewHandle } from './scroller';
 
-/** Scrolls just far enough to show the field and the line below it. */
-export function revealIn(scrollView: ScrollViewHandle, offset: number, field: InputHandle): void {
-  scrollView.getNativeScrollRef()?.measureInWindow((_x, viewTop, _width, viewHeight) =>
-    field.measureInWindow((_fieldX, top, _fieldWidth, height) => {
-      const hidden = top + height + space.xxl - (viewTop + viewHeight);
-      if (hidden > 0) scrollView.scrollTo({ y: offset + hidden, animated: false });
+export function revealIn(scrollView: ScrollViewHandle, offset: number, target: Measurable): void {
+  scrollView.getNativeScrollRef()?.measureInWindow((_viewX, viewTop, _viewWidth, viewHeight) =>
+    target.measureInWindow((_x, top, _width, height) => {
+      const hiddenBelow = Math.max(0, top + height + space.xxl - (viewTop + viewHeight));
+      const distance = Math.min(hiddenBelow, top - viewTop);
+      if (distance !== 0) scrollView.scrollTo({ y: offset + distance, animated: false });
     }),
   );
 }

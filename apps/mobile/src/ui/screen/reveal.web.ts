@@ -1,6 +1,6 @@
 import { space } from '../theme';
 
-export function revealIn(_scrollView: unknown, _offset: number, field: HTMLElement): void {
-  field.style.scrollMarginBottom = `${space.xxl}px`;
-  field.scrollIntoView({ block: 'nearest' });
+export function revealIn(_scrollView: unknown, _offset: number, target: HTMLElement): void {
+  target.style.scrollMarginBottom = `${space.xxl}px`;
+  target.scrollIntoView({ block: 'nearest' });
 }

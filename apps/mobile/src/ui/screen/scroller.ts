@@ -1,15 +1,16 @@
 import { type ComponentRef, createContext, useContext } from 'react';
-import { type ScrollView, type ScrollViewProps } from 'react-native';
-import { type InputHandle } from '../LabelledInput';
+import { type ScrollView, type ScrollViewProps, type View } from 'react-native';
 import { revealIn } from './reveal';
 
 export type ScrollViewHandle = ComponentRef<typeof ScrollView>;
+export type Measurable = Pick<ComponentRef<typeof View>, 'measureInWindow'>;
 
 /** The scrolling part of one screen. */
 export interface Scroller {
   readonly attach: (scrollView: ScrollViewHandle | null) => void;
   readonly scrollProps: ScrollViewProps;
-  readonly reveal: (field: InputHandle) => void;
+  /** Scrolls just far enough to show a view or a field, and the line below it. */
+  readonly reveal: (target: Measurable) => void;
   readonly scrollTo: (y: number) => void;
 }
 
@@ -27,7 +28,7 @@ export function createScroller(): Scroller {
         offset = nativeEvent.contentOffset.y;
       },
     },
-    reveal: (field) => view && revealIn(view, offset, field),
+    reveal: (target) => view && revealIn(view, offset, target),
     scrollTo: (y) => view?.scrollTo({ y, animated: false }),
   };
 }
