@@ -35,6 +35,13 @@ describe('a file as it was saved', () => {
     ],
     ['a note over two lines', `${HEADER},note\nA1,easy,zeros,.5,-3,0,4,"one;\ntwo"\nA2,hard,extrema,1/3,0,-1,0,`],
     ['JSON', JSON.stringify([first, second])],
+    [
+      'JSON with its numbers as text',
+      JSON.stringify([
+        { ...first, a: '0,5' },
+        { ...second, expected: ['-1', '2/3', '1', '-0,67'] },
+      ]),
+    ],
     ['JSON under its key', `\ufeff${JSON.stringify({ exercises_v: [first, second] }, null, 2)}`],
   ])('gives the same exercises with %s', (_, text) => expect(tasksIn(text)).toEqual([first, second]));
 
@@ -90,6 +97,10 @@ describe('an error', () => {
   ])('in the whole file names its cause (case %#)', (text, cause) => {
     const { rows, problem } = read(text);
     expect([rows, importProblemText(problem!, 'en')]).toEqual([[], expect.stringContaining(cause)]);
+  });
+
+  it('is what a null coefficient gives, and not a 0', () => {
+    expect(tasksIn(JSON.stringify([{ ...first, d: null }]))).toEqual([{ code: 'noValue', column: 'd' }]);
   });
 
   it('in the encoding says how to save the file', () => {

@@ -54,7 +54,7 @@ function columnProblem(columns: readonly (Column | undefined)[]): ImportProblem 
   return missing && { code: 'missingColumn', column: missing };
 }
 
-const cellsOf = (columns: readonly (Column | undefined)[], values: readonly string[]): Cells =>
+const cellsOf = (columns: readonly (Column | undefined)[], values: readonly (string | undefined)[]): Cells =>
   Object.fromEntries(columns.flatMap((column, index) => (column ? [[column, values[index]]] : [])));
 
 function readCsv(text: string, { delimiter, index }: { delimiter: string; index: number }): Table {
@@ -84,8 +84,14 @@ function readCsv(text: string, { delimiter, index }: { delimiter: string; index:
 
 const isRecord = (value: unknown): value is Record<string, unknown> => typeof value === 'object' && value !== null;
 
-const textOf = (value: unknown): string =>
-  typeof value === 'string' ? value.trim() : value === null ? '' : JSON.stringify(value);
+const scalarText = (value: unknown): string => (typeof value === 'string' ? value.trim() : JSON.stringify(value));
+
+/** A null is no value, where an empty cell would count as 0. */
+function textOf(value: unknown): string | undefined {
+  if (value === null) return undefined;
+  if (Array.isArray(value)) return `[${value.map(scalarText).join('; ')}]`;
+  return scalarText(value);
+}
 
 function readJson(json: unknown): Table {
   const list = Array.isArray(json) ? json : isRecord(json) && (json.exercises_v ?? json.exercises);
