@@ -170,7 +170,7 @@ describe('an exercise’s version', () => {
     });
     const taskOfVersion = new Map<number, Exercise['d']>();
     let draft = await author.publish({ exercises_v: [] });
-    for (const [turn, { kind, pick }] of [...fc.sample(actions, { seed: 17, numRuns: 60 })].entries()) {
+    for (const [turn, { kind, pick }] of (await fc.sample(actions, { seed: 17, numRuns: 60 })).entries()) {
       const changes = {
         exercises_v: kind === 'delete' ? [] : [task({ d: pick % 4 })],
         contact_address: `${turn}@example.org`,

@@ -166,7 +166,7 @@ describe('an export', () => {
     expect(data[1]?.slice(3, 5)).toEqual(['0,5', '-3']);
   });
 
-  it('keeps any legal id and any four decimals', () => {
+  it('keeps any legal id and any four decimals', async () => {
     const coefficient = fc.integer({ min: -10_000_000, max: 10_000_000 }).map((value) => value / 10_000);
     const tasks = fc
       .record({ id: fc.string({ unit: 'grapheme' }), a: coefficient, b: coefficient, c: coefficient, d: coefficient })
@@ -175,11 +175,11 @@ describe('an export', () => {
     const property = fc.property(tasks, fc.constantFrom('de', 'en'), ({ output }, language) => {
       expect(tasksIn(exercisesToCsv([output as ExerciseTask], language))).toEqual([output]);
     });
-    fc.assert(property, { seed: 4, numRuns: 500 });
+    await fc.assert(property, { seed: 4, numRuns: 500 });
   });
 });
 
-it('gives valid exercises or a problem for any jumble of cells', () => {
+it('gives valid exercises or a problem for any jumble of cells', async () => {
   const cell = fc.oneof(fc.constantFrom('easy', 'zeros', '1', '-0,5', '1/3', '"', '', 'x^3'), fc.string());
   const property = fc.property(fc.array(fc.array(cell, { maxLength: 6 }), { maxLength: 5 }), (lines) => {
     const { rows, problem } = read(
@@ -191,5 +191,5 @@ it('gives valid exercises or a problem for any jumble of cells', () => {
       else expect(importProblemText(row.problem, 'de')).not.toBe('');
     }
   });
-  fc.assert(property, { seed: 4, numRuns: 1000 });
+  await fc.assert(property, { seed: 4, numRuns: 1000 });
 });
