@@ -1,11 +1,10 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import { type AddressInfo, isIPv6 } from 'node:net';
-import { getRequestListener } from '@hono/node-server';
 import { Author } from './auth/Author';
 import { type Build } from './build';
 import { hasCode, OperatorError } from './errors';
-import { createApp } from './http/app';
+import { createListener } from './http/app';
 import { LiveContent } from './http/LiveContent';
 import { Publisher } from './publishing/Publisher';
 import { DataFolder } from './storage/DataFolder';
@@ -74,8 +73,8 @@ export async function serve({ port, host, dataFolder, build, publicOrigin }: Ser
   const liveContent = new LiveContent(publisher.releases);
   await liveContent.refresh();
 
-  const app = createApp({ folder, author, publisher, liveContent, publicOrigin }, build);
-  const server = createServer(TIMEOUTS, getRequestListener(app.fetch)).setTimeout(SILENT_CONNECTION_MS);
+  const listener = createListener({ folder, author, publisher, liveContent, publicOrigin }, build);
+  const server = createServer(TIMEOUTS, listener).setTimeout(SILENT_CONNECTION_MS);
   const origin = await listen(server, port, host);
   const watcher = watchReleases(liveContent);
   const close = async (): Promise<void> => {

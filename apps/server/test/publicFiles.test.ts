@@ -50,6 +50,13 @@ describe('content', () => {
     expect(decode(body).equals(plain.body)).toBe(true);
   });
 
+  it('is the same with a query', async () => {
+    const [plain, withQuery] = await Promise.all(
+      ['', '?fresh=1'].map((query) => visitor.get(`/content/exercises_v${query}`)),
+    );
+    expect([withQuery?.headers.etag, withQuery?.json()]).toEqual([plain?.headers.etag, plain?.json()]);
+  });
+
   it('answers HEAD with the length and no body', async () => {
     const { body } = await visitor.get('/content/exercises_v');
     const head = await visitor.send('HEAD', '/content/exercises_v');

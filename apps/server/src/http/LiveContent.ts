@@ -14,7 +14,10 @@ const DOCUMENT_HEADERS = {
 
 async function prepareDocuments({ content }: StoredRelease): Promise<Map<string, PreparedReply>> {
   const entries = CONTENT_KEYS.map(async (key) => {
-    return [key, await prepareReply(Buffer.from(JSON.stringify(content[key])), DOCUMENT_HEADERS)] as const;
+    return [
+      `/content/${key}`,
+      await prepareReply(Buffer.from(JSON.stringify(content[key])), DOCUMENT_HEADERS),
+    ] as const;
   });
   return new Map(await Promise.all(entries));
 }
@@ -27,8 +30,8 @@ export class LiveContent {
 
   constructor(private readonly releases: Releases) {}
 
-  reply(key: string): PreparedReply | undefined {
-    return this.replies.get(key);
+  replyAt(path: string): PreparedReply | undefined {
+    return this.replies.get(path);
   }
 
   /** Refreshes run in turn, so that a slow one cannot bring back an older release. */

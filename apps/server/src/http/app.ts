@@ -1,11 +1,14 @@
+import { type RequestListener } from 'node:http';
 import { type ApiFailure, CONSOLE_PATH, ERROR_STATUS, type ErrorReply } from '@curve-sketch/content/api';
 import { isUploadedVideo } from '@curve-sketch/content/documents';
+import { getRequestListener } from '@hono/node-server';
 import { Hono } from 'hono';
 import { type Build } from '../build';
 import { hasCode, OperatorError, Refused } from '../errors';
 import { authorApi, type Backend } from './authorApi';
 import { type NodeContext, type NodeEnv } from './context';
 import { PUBLIC_HEADERS } from './LiveContent';
+import { toResponse } from './preparedReply';
 import { BASE_HEADERS } from './securityHeaders';
 import { IMMUTABLE, StaticSite, streamFile } from './staticFiles';
 
@@ -36,10 +39,9 @@ export function createApp(backend: Backend, build: Build): Hono<NodeEnv> {
   const webSite = new StaticSite(build.web);
   const notFound = (c: NodeContext): Response => refuse(c, { code: 'notFound' });
 
-  // No middleware or catch-all may match this route: with a single handler, Hono answers without a promise.
   app.get('/content/:key', (c) => {
-    const reply = backend.liveContent.reply(c.req.param('key'));
-    return reply ? reply(c.env.incoming.headers) : refuse(c, { code: 'notFound' }, PUBLIC_HEADERS);
+    const reply = backend.liveContent.replyAt(c.req.path);
+    return reply ? toResponse(reply(c.env.incoming.headers)) : refuse(c, { code: 'notFound' }, PUBLIC_HEADERS);
   });
   app.options('/content/:key', (c) => c.body(null, 204, PREFLIGHT_HEADERS));
 
@@ -61,10 +63,23 @@ export function createApp(backend: Backend, build: Build): Hono<NodeEnv> {
   app.notFound(async (c) => {
     if (c.req.method !== 'GET' && c.req.method !== 'HEAD') return notFound(c);
     const file = await webSite.respond(c, c.req.path);
+    if (file) return file;
     // A mistyped address still opens the app, but a missing script must not turn into a page.
-    return file ?? (wantsPage(c) ? await webSite.respond(c, '/', 404) : null) ?? notFound(c);
+    const page = wantsPage(c) && (await webSite.respond(c, '/'));
+    return page && page.ok ? new Response(page.body, { status: 404, headers: page.headers }) : notFound(c);
   });
 
   app.onError((error, c) => refuse(c, failureOf(error)));
   return app;
+}
+
+/** Every student's app asks for the four documents, so the usual form of that request skips the framework. */
+export function createListener(backend: Backend, build: Build): RequestListener {
+  const viaApp = getRequestListener(createApp(backend, build).fetch);
+  return (request, response) => {
+    const reply = request.method === 'GET' && backend.liveContent.replyAt(request.url ?? '');
+    if (!reply) return void viaApp(request, response);
+    const { status, headers, body } = reply(request.headers);
+    response.writeHead(status, headers).end(body);
+  };
 }

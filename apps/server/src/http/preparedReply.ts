@@ -3,7 +3,15 @@ import { type IncomingHttpHeaders } from 'node:http';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
-export type PreparedReply = (request: IncomingHttpHeaders, status?: number) => Response;
+export interface Reply {
+  readonly status: number;
+  readonly headers: Readonly<Record<string, string>>;
+  readonly body: Uint8Array<ArrayBuffer> | null;
+}
+
+export type PreparedReply = (request: IncomingHttpHeaders) => Reply;
+
+export const toResponse = ({ status, headers, body }: Reply): Response => new Response(body, { status, headers });
 
 /** Below this, compressing saves less than its headers cost. */
 const COMPRESS_FROM_BYTES = 256;
@@ -25,21 +33,22 @@ export async function prepareReply(
   const tag = `"${createHash('sha256').update(bytes).digest('base64url').slice(0, 22)}"`;
   // Weak, because one tag stands for the same text in every encoding.
   const headers = { ...ownHeaders, etag: `W/${tag}`, vary: 'Accept-Encoding' };
-  const plain = { body: bytes, headers: { ...headers, 'content-length': `${bytes.length}` } };
+  const unchanged = { status: 304, body: null, headers };
+  const plain = { status: 200, body: bytes, headers: { ...headers, 'content-length': `${bytes.length}` } };
   const encoded = await Promise.all(
     (bytes.length < COMPRESS_FROM_BYTES ? [] : Object.entries(ENCODERS)).map(async ([encoding, encode]) => {
       const body = await encode(bytes);
       return {
         accepted: acceptedUnlessRefused(encoding),
+        status: 200,
         body,
         headers: { ...headers, 'content-encoding': encoding, 'content-length': `${body.length}` },
       };
     }),
   );
 
-  return ({ 'if-none-match': known = '', 'accept-encoding': encodings = '' }, status = 200) => {
-    if (status === 200 && (known === '*' || known.includes(tag))) return new Response(null, { status: 304, headers });
-    const variant = encoded.find(({ accepted }) => accepted.test(encodings)) ?? plain;
-    return new Response(variant.body, { status, headers: variant.headers });
-  };
+  return ({ 'if-none-match': known = '', 'accept-encoding': encodings = '' }) =>
+    known === '*' || known.includes(tag)
+      ? unchanged
+      : (encoded.find(({ accepted }) => accepted.test(encodings)) ?? plain);
 }

@@ -4,7 +4,7 @@ import { serveStatic } from '@hono/node-server/serve-static';
 import { getMimeType } from 'hono/utils/mime';
 import { nullIfMissing } from '../errors';
 import { type NodeContext } from './context';
-import { type PreparedReply, prepareReply } from './preparedReply';
+import { type PreparedReply, prepareReply, toResponse } from './preparedReply';
 import { BASE_HEADERS, pageHeaders } from './securityHeaders';
 
 export const IMMUTABLE = 'public, max-age=31536000, immutable';
@@ -36,12 +36,12 @@ export class StaticSite {
   constructor(private readonly root: string) {}
 
   /** A folder answers with its index.html. Null if there is no such file. */
-  async respond(c: NodeContext, path: string, status?: number): Promise<Response | null> {
+  async respond(c: NodeContext, path: string): Promise<Response | null> {
     if (LEAVES_FOLDER.test(path)) return null;
     const file = join(this.root, path);
     const stats = await stat(file).catch(nullIfMissing);
     if (!stats) return null;
-    if (stats.isDirectory()) return this.respond(c, `${path.replace(/\/$/, '')}/index.html`, status);
+    if (stats.isDirectory()) return this.respond(c, `${path.replace(/\/$/, '')}/index.html`);
 
     const type = getMimeType(file) ?? 'application/octet-stream';
     const caching = { 'cache-control': cacheControl(path.replace(/\/+/g, '/')) };
@@ -56,6 +56,6 @@ export class StaticSite {
       reply.catch(() => this.prepared.delete(file));
       this.prepared.set(file, (entry = { modified: stats.mtimeMs, reply }));
     }
-    return (await entry.reply)(c.env.incoming.headers, status);
+    return toResponse((await entry.reply)(c.env.incoming.headers));
   }
 }
