@@ -36,7 +36,7 @@ f'''(x) &= 12
 
 ## Vorsicht, Falle
 
-Nur die Zahl **ohne** $x$ verschwindet. Steht ein $x$ dabei, bleibt die Zahl übrig: $(4x)' = 4$. Zur Kontrolle: Jede Ableitung ist genau einen Grad niedriger als die Funktion davor.`,
+Nur die Zahl **ohne** $x$ verschwindet, hier $d = -7$: Sie verschiebt den Graphen, ändert aber nichts an seiner Steigung. Steht ein $x$ dabei, bleibt die Zahl übrig: $(4x)' = 4$. Zur Kontrolle: Jede Ableitung ist genau einen Grad niedriger als die Funktion davor.`,
   },
   en: {
     title: 'Finding derivatives',
@@ -71,6 +71,6 @@ f'''(x) &= 12
 
 ## Watch out
 
-Only the term **without** an $x$ disappears. An $x$ term leaves its number behind: $(4x)' = 4$. As a quick check, each derivative should be exactly one degree lower than the one before.`,
+Only the term **without** an $x$ disappears, here $d = -7$: it shifts the curve without changing its gradient. An $x$ term leaves its number behind: $(4x)' = 4$. As a quick check, each derivative should be exactly one degree lower than the one before.`,
   },
 };

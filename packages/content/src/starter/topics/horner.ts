@@ -13,9 +13,9 @@ Die erste Nullstelle rätst du. Sind alle Koeffizienten ganze Zahlen, kommen als
 
 $$f(x) = x^3 - 6x^2 + 11x - 6$$
 
-Die Kandidaten sind $\pm 1, \pm 2, \pm 3, \pm 6$. Schon der erste passt:
+Die Kandidaten sind $\pm 1, \pm 2, \pm 3, \pm 6$. Schon der erste, $x_1 = 1$, passt:
 
-$$f(1) = 1 - 6 + 11 - 6 = 0$$
+$$f(x_1) = 1 - 6 + 11 - 6 = 0$$
 
 Schreib die Koeffizienten in die oberste Zeile und $x_1 = 1$ links daneben. Hol den ersten Koeffizienten nach unten. Dann geht es immer gleich weiter: die untere Zahl mit $x_1$ multiplizieren, das Ergebnis in die nächste Spalte schreiben, addieren.
 
@@ -56,9 +56,9 @@ You find the first zero by trial. If all the coefficients are integers, any inte
 
 $$f(x) = x^3 - 6x^2 + 11x - 6$$
 
-The candidates are $\pm 1, \pm 2, \pm 3, \pm 6$. The very first one works:
+The candidates are $\pm 1, \pm 2, \pm 3, \pm 6$. The very first one, $x_1 = 1$, works:
 
-$$f(1) = 1 - 6 + 11 - 6 = 0$$
+$$f(x_1) = 1 - 6 + 11 - 6 = 0$$
 
 Write the coefficients along the top, with $x_1 = 1$ on the left. Bring the first coefficient down. Then keep repeating: multiply the bottom number by $x_1$, write the result in the next column, and add.
 
