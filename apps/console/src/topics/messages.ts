@@ -1,0 +1,81 @@
+import { type Catalogue } from '@curve-sketch/language/catalogue';
+
+export const messages = {
+  intro: {
+    en: 'Students see the topics in their own language, in this order.',
+    de: 'Die App zeigt die Themen in der Sprache, die dort eingestellt ist, und in dieser Reihenfolge.',
+  },
+  newTopic: { en: 'New topic', de: 'Neues Thema' },
+  editTopic: { en: 'Edit topic', de: 'Thema bearbeiten' },
+  none: {
+    en: 'There are no topics in this language yet. Start with “New topic”.',
+    de: 'In dieser Sprache gibt es noch keine Themen. Beginne mit „Neues Thema“.',
+  },
+  moveUp: { en: 'Move “{title}” up', de: '„{title}“ nach oben schieben' },
+  moveDown: { en: 'Move “{title}” down', de: '„{title}“ nach unten schieben' },
+  moved: { en: '“{title}” is now number {place}.', de: '„{title}“ steht jetzt an Stelle {place}.' },
+  deleteTopic: { en: 'Delete “{title}”', de: '„{title}“ löschen' },
+  deleteQuestion: { en: 'Delete “{title}”?', de: '„{title}“ löschen?' },
+  deleteText: {
+    en: 'Students keep the topic until you publish.',
+    de: 'In der App bleibt das Thema, bis du veröffentlichst.',
+  },
+  title: { en: 'Title', de: 'Titel' },
+  text: { en: 'Text', de: 'Text' },
+  video: { en: 'Video', de: 'Video' },
+  explains: { en: 'Link to it from', de: 'Verlinken bei' },
+  linkedFrom: { en: 'Linked from: {subject}', de: 'Verlinkt bei: {subject}' },
+  nowhere: { en: 'No worked steps', de: 'Keinem Rechenweg' },
+  cards: { en: 'Parts of the analysis', de: 'Teile der Kurvendiskussion' },
+  methods: { en: 'Ways to find zeros', de: 'Verfahren für Nullstellen' },
+  extras: { en: 'More about a function', de: 'Mehr zur Funktion' },
+  preview: { en: 'As students will see it', de: 'So sieht es in der App aus' },
+  previewEmpty: { en: 'Your text appears here as you type.', de: 'Dein Text erscheint hier, während du schreibst.' },
+  brokenFormula: {
+    en: 'This formula cannot be drawn. Check its brackets and spelling.',
+    de: 'Diese Formel lässt sich nicht darstellen. Prüfe Klammern und Schreibweise.',
+  },
+  insert: { en: 'Insert', de: 'Einfügen' },
+  heading: { en: 'Heading', de: 'Überschrift' },
+  bold: { en: 'Bold', de: 'Fett' },
+  list: { en: 'List', de: 'Liste' },
+  inlineFormula: { en: 'Formula', de: 'Formel' },
+  displayFormula: { en: 'Formula line', de: 'Formelzeile' },
+  plot: { en: 'Graph', de: 'Graph' },
+  help: { en: 'How to write formulas', de: 'So schreibst du Formeln' },
+  helpText: {
+    en: 'Put a formula between dollar signs. Two dollar signs on each side give it a line of its own. An empty line starts a new paragraph.',
+    de: 'Setze eine Formel zwischen Dollarzeichen. Mit zwei Dollarzeichen auf jeder Seite bekommt sie eine eigene Zeile. Eine Leerzeile beginnt einen neuen Absatz.',
+  },
+  youType: { en: 'You type', de: 'Du tippst' },
+  youGet: { en: 'You get', de: 'Du bekommst' },
+  upload: { en: 'Upload a video', de: 'Video hochladen' },
+  uploadHint: {
+    en: 'MP4 plays on every phone. Up to {megabytes, number} MB.',
+    de: 'MP4 läuft auf jedem Handy. Bis zu {megabytes, number} MB.',
+  },
+  uploading: {
+    en: 'Uploading {name}: {share, number, percent}',
+    de: '{name} wird hochgeladen: {share, number, percent}',
+  },
+  uploaded: {
+    en: 'The video is uploaded. Save the topic to keep it.',
+    de: 'Das Video ist hochgeladen. Speichere das Thema, um es zu behalten.',
+  },
+  stopUpload: { en: 'Stop uploading', de: 'Hochladen abbrechen' },
+  replaceVideo: { en: 'Upload another video', de: 'Anderes Video hochladen' },
+  removeVideo: { en: 'Remove video', de: 'Video entfernen' },
+  address: { en: 'Or the address of a video file', de: 'Oder die Adresse einer Videodatei' },
+  addressHint: {
+    en: 'It must lead to the file itself, which usually ends in .mp4. A YouTube page will not play.',
+    de: 'Sie muss zur Datei selbst führen und endet meist auf .mp4. Eine YouTube-Seite lässt sich nicht abspielen.',
+  },
+  unplayable: {
+    en: 'This browser cannot play the video, so your students may not be able to either. An MP4 file (H.264) is the safe choice.',
+    de: 'Dieser Browser kann das Video nicht abspielen, deine Klasse also vielleicht auch nicht. Sicher ist eine MP4-Datei (H.264).',
+  },
+  videosOff: {
+    en: 'Videos are switched off under Settings, so students will see the text only.',
+    de: 'Videos sind in den Einstellungen ausgeschaltet. Die App zeigt deshalb nur den Text.',
+  },
+} satisfies Catalogue;

@@ -1,0 +1,65 @@
+import { type Catalogue } from '@curve-sketch/language/catalogue';
+
+export const common = {
+  product: { en: 'Curve Sketching', de: 'Kurvendiskussion' },
+  console: { en: 'Teacher’s console', de: 'Konsole für Lehrkräfte' },
+  language: { en: 'Language', de: 'Sprache' },
+  consoleLanguage: { en: 'Language of the console', de: 'Sprache der Konsole' },
+  loading: { en: 'Loading…', de: 'Wird geladen …' },
+  save: { en: 'Save', de: 'Speichern' },
+  cancel: { en: 'Cancel', de: 'Abbrechen' },
+  close: { en: 'Close', de: 'Schließen' },
+  delete: { en: 'Delete', de: 'Löschen' },
+  tryAgain: { en: 'Try again', de: 'Noch einmal versuchen' },
+  saved: {
+    en: 'Saved. Students see it once you publish.',
+    de: 'Gespeichert. Deine Klasse sieht es, sobald du veröffentlichst.',
+  },
+  deleted: {
+    en: 'Deleted from your draft. It leaves the app once you publish.',
+    de: 'Aus deinem Entwurf gelöscht. Aus der App verschwindet es, sobald du veröffentlichst.',
+  },
+  unsaved: { en: 'Not saved yet', de: 'Noch nicht gespeichert' },
+  unreachable: {
+    en: 'The server is not answering. What you typed is still here: check the connection and try again.',
+    de: 'Der Server antwortet nicht. Deine Eingaben sind noch da: Prüfe die Verbindung und versuche es noch einmal.',
+  },
+  unexpected: {
+    en: 'Something unexpected went wrong. Please try again.',
+    de: 'Etwas Unerwartetes ist schiefgegangen. Bitte versuche es noch einmal.',
+  },
+  added: { en: 'New', de: 'Neu' },
+  changed: { en: 'Changed', de: 'Geändert' },
+  removed: { en: 'Removed', de: 'Entfernt' },
+  leaveTitle: { en: 'Leave without saving?', de: 'Ohne Speichern verlassen?' },
+  leaveText: {
+    en: 'Your changes on this page have not been saved.',
+    de: 'Deine Änderungen auf dieser Seite sind noch nicht gespeichert.',
+  },
+  keepEditing: { en: 'Keep editing', de: 'Weiter bearbeiten' },
+  discard: { en: 'Discard changes', de: 'Änderungen verwerfen' },
+  conflictTitle: { en: 'Changed in another tab', de: 'In einem anderen Tab geändert' },
+  conflictText: {
+    en: 'While you were editing, this version was saved in another tab or on another computer. What you typed is still here.',
+    de: 'Während du gearbeitet hast, wurde in einem anderen Tab oder auf einem anderen Computer diese Fassung gespeichert. Deine Eingaben sind noch da.',
+  },
+  conflictDeleted: {
+    en: 'While you were editing, this was deleted in another tab or on another computer. What you typed is still here.',
+    de: 'Während du gearbeitet hast, wurde das in einem anderen Tab oder auf einem anderen Computer gelöscht. Deine Eingaben sind noch da.',
+  },
+  keepBoth: { en: 'Keep both', de: 'Beide behalten' },
+  replace: { en: 'Replace it with mine', de: 'Durch meine ersetzen' },
+  saveAnyway: { en: 'Save it again', de: 'Wieder speichern' },
+  pages: { en: 'Pages', de: 'Seiten' },
+  range: {
+    en: '{from, number}–{to, number} of {total, number}',
+    de: '{from, number}–{to, number} von {total, number}',
+  },
+  previous: { en: 'Previous page', de: 'Vorige Seite' },
+  next: { en: 'Next page', de: 'Nächste Seite' },
+  exercises: { en: 'Exercises', de: 'Aufgaben' },
+  topics: { en: 'Explanations', de: 'Erklärungen' },
+  settings: { en: 'Settings', de: 'Einstellungen' },
+  publish: { en: 'Publish', de: 'Veröffentlichen' },
+  history: { en: 'History', de: 'Verlauf' },
+} satisfies Catalogue;
