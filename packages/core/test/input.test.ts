@@ -13,6 +13,7 @@ import {
 } from '../src/input';
 import { decimalText, fractionText } from '../src/number';
 import { cubicFrom, publishedCases, referenceCubics, termFrom } from './reference';
+import { REFUSED_TERMS, SPELLINGS } from './typedTerms';
 
 const coefficients = ({ a, b, c, d }: Cubic): string => [a, b, c, d].map(fractionText).join(' ');
 
@@ -24,112 +25,12 @@ function valueOf<Value>(parsed: Parsed<Value>): Value {
 const refusalOf = (parsed: Parsed<unknown>) => (parsed.ok ? null : [parsed.refusal.code, parsed.refusal.place?.found]);
 
 describe('a whole term', () => {
-  const spellings: Record<string, string[]> = {
-    '1/2 -2 0 4': [
-      'f(x) = 0,5x³ − 2x² + 4',
-      '0.5*x**3 - 2*x**2 + 4',
-      '.5X ^ 3 – 2X ^ 2 + 4',
-      '0,5x3 — 2x2 + 4',
-      '½x³ ‐ 2x² + 4.',
-      '¹⁄₂x³ - 2x² + 4',
-      'x³/2 - 2·x² + 4',
-      'x³ : 2 - 2 × x² + 8 ÷ 2',
-      '1/2x^3-2x^2+4',
-      '(1/2)x^(3) + -2x^2 - -4',
-      '$f\\left(x\\right) = 0{,}5\\,x^{3} - 2\\cdot x^{2} + 4$',
-      '\\(\\frac{1}{2}x^3 - 2x^2 + 4\\)',
-      '\\dfrac12 x^3 - \\frac{4x^2}{2} + 4',
-      'g(t) = 0,5t³ - 2t² + 4',
-      'T(t) := 0,5t³ - 2t² + 4;',
-      'f: x ↦ 0,5x³ - 2x² + 4, x ∈ ℝ',
-      'f\\colon x \\mapsto 0.5x^3 - 2x^2 + 4',
-      'x -> 0.5x^3 - 2x^2 + 4',
-      'f: y = 0,5x³ - 2x² + 4',
-      'b) y = f₁(x) = 0,5x³ - 2x² + 4',
-      'f_2(x)=0.5x^3-2x^2+4=0',
-      'Y1=0.5X^3-2X^2+4',
-      '0.5x^3 - 2x^2 + 4 = y',
-      '0.5x^3 - 2x^2 + 4 = f(x)',
-      '0.5x^3 + 4 = 2x^2',
-      '𝑓(𝑥) = 0,5𝑥³ − 2𝑥² + 𝟒',
-      '０．５ｘ＾３－２ｘ＾２＋４',
-      '\ufeff0,5\u2062x³\u00a0−\u20092x²\u200b\t+\u202f4\r\n',
-      '0.5xˆ3 - 2xx + 2^2',
-      '5·10⁻¹x³ - 2x² + 4',
-      '0.50000x^3 - 2.0x^2 + 0x + 004',
-    ],
-    '-1/3 0 3 0': ['y = -1/3x^3+3x', '-⅓x³ + 3x', '-x(x-3)(x+3)/3', '-1/3[x{x² - 9}]', 'x^3/-3 + x*3'],
-    '1/12 -1 3 0': ['x³/12 - x² + 3x'],
-    '1 -5/2 -2 6': ['(x−2)²·(x+1,5)', '(x-2)^2(x+1½)'],
-    '4/5 -78/5 72 0': ['0,4(2t^3 - 39t^2 + 180t)'],
-    '1 0 -2 0': ['x³ − 2x + 5 = 5', 'x3 = 2x', 'xxx - 2x'],
-    '1 0 0 -8': ['x3 = 8'],
-    '-1 0 1 0': ['x = x^3', 'X = x^3', '-x^3+x'],
-    '4 6 4 1': ['(x+1)^4 - x^4'],
-    '1/2 0 0 0': ['2/4x^3'],
-    '9/8 0 5/2 -1000': ['1.125x^3 + 2,500x - 1000'],
-    '1 -3/100 3/10000 -1/1000000': ['(x - 0.01)^3'],
-  };
-  const rows = Object.entries(spellings).flatMap(([expected, texts]) => texts.map((text) => [text, expected]));
+  const rows = Object.entries(SPELLINGS).flatMap(([expected, texts]) => texts.map((text) => [text, expected]));
   it.each(rows)('reads %s', (text, expected) => {
     expect(coefficients(valueOf(parseTerm(text)).cubic)).toBe(expected);
   });
 
-  it.each<[string, RefusalCode, string?]>([
-    [' ', 'empty'],
-    ['f(x) =', 'empty'],
-    ['x^3' + '+0'.repeat(249), 'tooLong'],
-    ['('.repeat(21) + 'x^3' + ')'.repeat(21), 'tooDeep', '('],
-    ['x^3 + 5%', 'unknownCharacter', '%'],
-    ['x^3 😀', 'unknownCharacter', '😀'],
-    ['2x^2\u00adx', 'unknownCharacter', '\u00ad'],
-    ['0,3\u0305x^3', 'unknownCharacter', '\u0305'],
-    ['x^3 < 0', 'unknownCharacter', '<'],
-    ['x^3 + sin(x)', 'unknownWord', 'sin'],
-    ['x^3 + \\pi', 'unknownWord', '\\pi'],
-    ['x^3 + 1.000,5', 'badNumber', '1.000,5'],
-    ['1.000x^3', 'ambiguousNumber', '1.000'],
-    ['x^3 + 1,000', 'ambiguousNumber', '1,000'],
-    ['x^3 + 25.000', 'ambiguousNumber', '25.000'],
-    ['1 1/2x^3', 'mixedNumber', '1 1/2'],
-    ['1\\frac{1}{2}x^3', 'mixedNumber', '1\\frac{1}{2}'],
-    ['x^3 + 1 000', 'missingOperator', '000'],
-    ['2x 3 - x', 'missingOperator', '3'],
-    ['(x-1)2(x+1)', 'missingOperator', '2'],
-    ['x^3 + x2,5', 'missingOperator', '2,5'],
-    ['x^3 + 6/2(1+2)', 'ambiguousDivision', '6/2(1+2)'],
-    ['x^3 + * 2', 'unexpected', '*'],
-    ['x^3 + 0, 5', 'unexpected', ','],
-    ['x^3 + x + ...', 'unexpected', '.'],
-    ['x^3 = x = 1', 'unexpected', '='],
-    ['x^3, x ∈ N', 'unexpected', ','],
-    ['\\frac{1}23x^3', 'unexpected', '23'],
-    ['x^3 -', 'incomplete', '-'],
-    ['x^', 'incomplete', '^'],
-    ['(x+1]^3', 'unclosedBracket', '('],
-    ['x(x^2+1', 'unclosedBracket', '('],
-    ['x^3+1)', 'unopenedBracket', ')'],
-    ['x^3 ± 1', 'plusMinus', '±'],
-    ['ax^3 + 1', 'twoVariables', 'x'],
-    ['f(x) = t^3', 'twoVariables', 't'],
-    ['x^3 = a', 'twoVariables', 'a'],
-    ["f'(x) = x^3", 'derivativeGiven', "'"],
-    ['x^3/(2-2)', 'divisionByZero', 'x^3/(2-2)'],
-    ['x^3 + 1/x', 'variableInDivisor', '1/x'],
-    ['x^3 + x⁻¹', 'variableInDivisor', 'x⁻¹'],
-    ['x^3 + 2^x', 'badExponent', 'x'],
-    ['x^3,5', 'badExponent', '3,5'],
-    ['(x+1)^999999', 'degreeTooHigh', '(x+1)^999999'],
-    ['x^3 + 9^9^9', 'tooManyDigits', '9^9^9'],
-    ['√2x^3', 'rootInTerm', '√2'],
-    ['0x^3 + x^2', 'notCubic'],
-    ['x^4 + x^3', 'notCubic'],
-    ['x^3 = x^3', 'notCubic'],
-    ['x^3 + 1000.0001', 'outOfRange'],
-    ['(x+11)^3', 'outOfRange'],
-    ['x^3 + 0.00001', 'tooManyDecimals', '0.00001'],
-    ['x^3/1001 + x/1000', 'denominatorTooLarge'],
-  ])('refuses %s as %s', (text, code, found) => {
+  it.each(REFUSED_TERMS)('refuses %s as %s', (text, code, found) => {
     expect(refusalOf(parseTerm(text))).toEqual([code, found]);
   });
 

@@ -41,5 +41,5 @@ export const anyCubic: fc.Arbitrary<CoefficientTexts> = fc
   })
   .filter((texts) => parseCoefficients(texts).ok);
 
-export const randomCubics = (count: number, seed: number): CoefficientTexts[] =>
+export const randomCubics = (count: number, seed: number): Promise<CoefficientTexts[]> =>
   fc.sample(anyCubic, { numRuns: count, seed });

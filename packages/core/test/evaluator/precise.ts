@@ -6,8 +6,17 @@ export type Precise = bigint;
 const BITS = 512n;
 export const UNIT: Precise = 1n << BITS;
 
-export const tenTo = (exponent: number): Precise =>
-  exponent < 0 ? UNIT / 10n ** BigInt(-exponent) : UNIT * 10n ** BigInt(exponent);
+export function remembered<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const known = new Map<Key, Value>();
+  return (key) => {
+    if (known.size > 1000) known.clear();
+    return known.get(key) ?? known.set(key, compute(key)).get(key)!;
+  };
+}
+
+export const tenTo = remembered((exponent: number): Precise =>
+  exponent < 0 ? UNIT / 10n ** BigInt(-exponent) : UNIT * 10n ** BigInt(exponent),
+);
 
 /** Far below any true difference between two numbers of a legal cubic, and far above the error of computing them. */
 export const NOISE = tenTo(-75);
@@ -30,11 +39,11 @@ export function raised(base: Precise, exponent: number): Precise {
 }
 
 /** From ASCII such as `-0.5` or `1/3`. */
-export function precise(text: string | number): Precise {
+export const precise = remembered((text: string | number): Precise => {
   const [top = '', bottom = '1'] = String(text).split('/');
   const [whole = '', decimals = ''] = top.split('.');
   return (BigInt(whole + decimals) << BITS) / (BigInt(bottom) * 10n ** BigInt(decimals.length));
-}
+});
 
 /** Rounded half away from zero, without trailing zeros and never −0. */
 export function decimalOf(value: Precise, places = 4): string {
@@ -44,8 +53,6 @@ export function decimalOf(value: Precise, places = 4): string {
   const text = `${digits.slice(0, point)}.${digits.slice(point)}`.replace(/\.?0*$/, '');
   return value < 0n && rounded > 0n ? `-${text}` : text;
 }
-
-export const isWhole = (value: Precise): boolean => same(value, precise(decimalOf(value, 0)));
 
 export function root(value: Precise, degree: 2 | 3): Precise {
   if (signOf(value) === 0) return 0n;
