@@ -11,6 +11,7 @@ import {
   parseTerm,
   termText,
 } from '../src/input';
+import { readShorthand } from '../src/input/shorthand';
 import { fractionText, rational } from '../src/number';
 
 const PIECES = [
@@ -125,5 +126,32 @@ describe('a random term with brackets', () => {
       { seed: 3, numRuns: 5000 },
     );
     expect(cubics).toBeGreaterThan(200);
+  });
+});
+
+describe('the shorthand for a plain term', () => {
+  const sign = fc.constantFrom('+', '-', ' + ', ' - ', '+', '-', '');
+  const number = fc.constantFrom(
+    ...['', '0', '1', '007', '12', '1001', '0.5', '2,50', '3.0', '1.125', '0.0001', '1/3', '4/2', '5/1009', '1/1000'],
+    ...['1.000', '0.000', '1.0000', '0.00001', '1/0', '2*', '1/2*', '*'],
+  );
+  const term = (power: string) =>
+    fc.option(
+      fc.tuple(sign, number).map((parts) => parts.join('') + power),
+      { nil: '' },
+    );
+
+  it('gives what the grammar gives', async () => {
+    let shorthands = 0;
+    await fc.assert(
+      fc.property(fc.tuple(term('x^3'), term('x^2'), term('x'), term('')), (terms) => {
+        const text = terms.join('');
+        if (!readShorthand(text)) return;
+        shorthands++;
+        expect(parseTerm(text)).toEqual(parseTerm(text.toUpperCase()));
+      }),
+      { seed: 4, numRuns: 10_000 },
+    );
+    expect(shorthands).toBeGreaterThan(1000);
   });
 });

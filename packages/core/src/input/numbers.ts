@@ -1,5 +1,5 @@
 import { type Expr } from '../formula';
-import { isRational, rational, type Rational, type Real } from '../number';
+import { isRational, type Rational, type Real } from '../number';
 import { numbers } from './arithmetic';
 import { evaluate } from './evaluate';
 import { unframe } from './frame';
@@ -22,7 +22,7 @@ export function readPlainNumber(text: string): { value: Rational; written: Expr 
   return isRational(value) ? { value, written: syntax.expr } : refuse('notANumber', syntax.spans.get(syntax.expr));
 }
 
-export const exceeds = (value: Rational, limit: number): boolean => value.abs().compare(rational(limit)) > 0;
+export const exceeds = (value: Rational, limit: number): boolean => value.n > BigInt(limit) * value.d;
 
 /** A start value, an x or the end of a range: a decimal or a fraction within ±10¹⁰. */
 export const parseRational = (text: string): Parsed<Rational> =>

@@ -7,6 +7,7 @@ import { unframe } from './frame';
 import { readSyntax, type Syntax } from './grammar';
 import { attempt, type Parsed, refuse } from './refusal';
 import { formOf, isStandardForm } from './shape';
+import { readShorthand } from './shorthand';
 import { tokenize } from './tokens';
 
 export interface ParsedTerm {
@@ -23,21 +24,28 @@ function checkDecimals(coefficients: Polynomial, { spans }: Syntax): void {
   });
 }
 
+function readTerm(text: string): ParsedTerm {
+  const { body, variable, prime } = unframe(tokenize(text, 'term'), 'term');
+  if (prime) refuse('derivativeGiven', prime);
+  const syntax = readSyntax(body, variable);
+  const expanded = evaluate(syntax, polynomials);
+  const [d, c, b, a, higher] = expanded;
+  if (!a || !b || !c || !d || higher) return refuse('notCubic', undefined, { degree: Math.max(0, degreeOf(expanded)) });
+  checkDecimals(expanded, syntax);
+  return {
+    cubic: cubicOf(a, b, c, d, formOf([syntax.expr])),
+    written: isStandardForm(syntax.expr) ? null : syntax.expr,
+  };
+}
+
 /** A whole function or equation, as books print it. */
 export const parseTerm = (text: string): Parsed<ParsedTerm> =>
   attempt(text, () => {
-    const { body, variable, prime } = unframe(tokenize(text, 'term'), 'term');
-    if (prime) refuse('derivativeGiven', prime);
-    const syntax = readSyntax(body, variable);
-    const expanded = evaluate(syntax, polynomials);
-    const [d, c, b, a, higher] = expanded;
-    if (!a || !b || !c || !d || higher)
-      return refuse('notCubic', undefined, { degree: Math.max(0, degreeOf(expanded)) });
-    const cubic = cubicOf(a, b, c, d, formOf([syntax.expr]));
-    for (const name of COEFFICIENT_NAMES) checkRange(name, cubic[name]);
-    checkDecimals(expanded, syntax);
-    checkDenominator(cubic);
-    return { cubic, written: isStandardForm(syntax.expr) ? null : syntax.expr };
+    const cubic = readShorthand(text);
+    const term = cubic ? { cubic, written: null } : readTerm(text);
+    for (const name of COEFFICIENT_NAMES) checkRange(name, term.cubic[name]);
+    checkDenominator(term.cubic);
+    return term;
   });
 
 /** A typed derivative, with or without `f′(x) =`. */

@@ -1,5 +1,5 @@
 import Fraction from 'fraction.js';
-import { type Sign } from './integer';
+import { digitCount, powerOfTen, type Sign } from './integer';
 
 export type Rational = Fraction;
 
@@ -24,11 +24,12 @@ export const isInteger = (value: Rational): boolean => value.d === 1n;
 export const signOfRational = (value: Rational): Sign => (value.n === 0n ? 0 : value.s < 0n ? -1 : 1);
 
 /** How many decimal places write the value exactly, or Infinity. */
-export function decimalPlacesOf(value: Rational): number {
-  let rest = value.d;
-  let twos = 0;
-  let fives = 0;
-  for (; rest % 2n === 0n; rest /= 2n) twos++;
-  for (; rest % 5n === 0n; rest /= 5n) fives++;
-  return rest === 1n ? Math.max(twos, fives) : Infinity;
+export function decimalPlacesOf({ d }: Rational): number {
+  if (d === 1n) return 0;
+  // A denominator holds no more twos or fives than it has bits.
+  const bits = d < 1048576n ? 20 : 4 * digitCount(d);
+  if (powerOfTen(bits) % d !== 0n) return Infinity;
+  let places = 1;
+  while (powerOfTen(places) % d !== 0n) places++;
+  return places;
 }
