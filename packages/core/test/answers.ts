@@ -1,6 +1,6 @@
 import { type Analysis, obstacleTo, type Point } from '../src/analysis';
 import { decimalText, type Real } from '../src/number';
-import { type ReferenceCubic } from './reference';
+import type { ReferenceCubic } from './reference';
 
 export type Answers = Omit<ReferenceCubic, 'family' | 'a' | 'b' | 'c' | 'd'>;
 

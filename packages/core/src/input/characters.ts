@@ -21,7 +21,7 @@ const replacements = new Map(
 );
 
 /** Not the soft hyphen: in text from a PDF it may be a lost minus, so it is refused. */
-const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060\u2061\u2066-\u2069\ufe00-\ufe0f\ufeff]/;
+const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060\u2061\u2066-\u2069\ufeff]|[\ufe00-\ufe0f]/;
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz';
 
 /** Unicode's own normalisation would not do: it turns x³ into x3 and 1½ into 11/2. */

@@ -1,4 +1,4 @@
-import { type CoefficientTexts } from '../reference';
+import type { CoefficientTexts } from '../reference';
 import { abs, ascending, over, type Precise, precise, root, signOf, times, UNIT } from './precise';
 
 export type Order = 0 | 1 | 2 | 3;
