@@ -1,5 +1,5 @@
 import { type Command, InvalidArgumentError, Option } from 'commander';
-import { type ImportOptions } from './server/importFile';
+import type { ImportOptions } from './server/importFile';
 import { DEFAULT_HOST, DEFAULT_PORT, type FolderOptions, type ServeCommandOptions } from './server/options';
 
 function parsePort(text: string): number {
@@ -30,7 +30,11 @@ export function addServerCommands(program: Command): void {
     .option('--port <number>', 'the port; 0 takes any free one', parsePort, DEFAULT_PORT)
     .option('--host <address>', 'the address to listen on; 0.0.0.0 lets other devices in', DEFAULT_HOST)
     .addOption(dataOption())
-    .option('--public-url <url>', 'the address of the HTTPS proxy in front of this server', parseOrigin)
+    .addOption(
+      new Option('--public-url <url>', 'the address of the HTTPS proxy in front of this server')
+        .argParser(parseOrigin)
+        .env('CURVE_SKETCH_PUBLIC_URL'),
+    )
     .action((options: ServeCommandOptions) => run(({ startServer }) => startServer(options)));
 
   program
