@@ -103,3 +103,9 @@ export const contains = (expr: Expr, matches: (part: Expr) => boolean): boolean 
   matches(expr) || childrenOf(expr).some((child) => contains(child, matches));
 
 export const isRounded = (expr: Expr): boolean => contains(expr, (part) => part.kind === 'number' && !!part.rounded);
+
+/** The same terms with every sign turned: −3 gives 3. */
+export const opposite = (expr: Expr): Expr =>
+  isNumber(expr, '0')
+    ? expr
+    : sumOfTerms(termsOf(expr).map(({ sign, value }) => ({ sign: sign === '-' ? '+' : '-', value })));

@@ -8,10 +8,10 @@ export interface Link {
 }
 
 /**
- * The equation that a line belongs to: f(x) = 0, f′(x) = 0, f″(x) = 0, a factor of f set to 0, or f(x) = 0 after
+ * The equation that a line belongs to: f(x) = 0, f′(x) = 0, f″(x) = 0, a factor of f or of f′ set to 0, or f(x) = 0 after
  * x = t − b/(3a).
  */
-export type Subject = 'f' | 'f1' | 'f2' | 'factor' | 'depressed';
+export type Subject = 'f' | 'f1' | 'f2' | 'factor' | 'f1Factor' | 'depressed';
 
 /**
  * start = work = … = result. A chain that starts with a symbol, t(x) or n(x) gives it its value for the lines below.

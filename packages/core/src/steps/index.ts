@@ -1,1 +1,11 @@
+export * from './compare';
+export { defaultInputs, type ExtraInputs } from './extras/defaults';
+export * from './findings';
+export * from './mask';
+export * from './options';
+export * from './sections';
+export * from './sentenceKeys';
 export * from './step';
+export { newtonNumber } from './zeros/newton';
+export { type Shortcut, shortcutOf } from './zeros/shortcut';
+export * from './expansion';

@@ -1,7 +1,8 @@
 import { type Polynomial } from '../algebra';
-import { type Method, type Point } from '../analysis';
+import { type Method, type Point, type TableRange } from '../analysis';
 import { type Claim, type Expr, type Table } from '../formula';
 import { type Rational, type Real } from '../number';
+import { type SchoolOptions } from './options';
 import { type SentenceKey } from './sentenceKeys';
 
 export interface Sentence {
@@ -63,34 +64,6 @@ export interface Finding {
   readonly claim?: Claim;
 }
 
-export const CARDS = ['derivatives', 'symmetry', 'zeros', 'infinity', 'extrema', 'inflection', 'graph'] as const;
-export const EXTRAS = [
-  'domain',
-  'yIntercept',
-  'monotonicity',
-  'curvature',
-  'inflectionTangent',
-  'tangent',
-  'valueTable',
-  'interval',
-] as const;
-export type Card = (typeof CARDS)[number];
-export type Extra = (typeof EXTRAS)[number];
-export type Section = Card | Extra;
-
-/** "As my school does it". */
-export interface SchoolOptions {
-  readonly quadratic: 'pq' | 'abc';
-  readonly division: 'horner' | 'long';
-  readonly extremumTest: 'secondDerivative' | 'signChange';
-}
-
-export const defaultSchoolOptions = (language: 'de' | 'en'): SchoolOptions => ({
-  quadratic: language === 'de' ? 'pq' : 'abc',
-  division: 'horner',
-  extremumTest: 'secondDerivative',
-});
-
 export interface StepOptions extends SchoolOptions {
   /** The quickest by hand if left out. */
   readonly method?: Method;
@@ -99,7 +72,7 @@ export interface StepOptions extends SchoolOptions {
   /** Where `tangent` touches the graph. */
   readonly tangentAt?: Rational;
   /** The range of `valueTable`. */
-  readonly table?: { readonly from: Rational; readonly to: Rational; readonly step: Rational };
+  readonly table?: TableRange;
   /** The ends of `interval`, from < to. */
   readonly interval?: { readonly from: Rational; readonly to: Rational };
 }

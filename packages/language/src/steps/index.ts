@@ -1,0 +1,3 @@
+export * from './names';
+export * from './say';
+export * from './transcript';
