@@ -3,7 +3,7 @@ import { type Claim, pointClaim } from '@curve-sketch/core/formula';
 import { type PlotPoint, type Role } from '@curve-sketch/core/plot';
 import { type Card } from '@curve-sketch/core/steps';
 import { coordinatesText, describePoint, pointName } from '@curve-sketch/language/graph';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ComponentRef, type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../Button';
 import { Formula } from '../formula';
@@ -42,7 +42,7 @@ export function PointList({ points, form, selection, onPick, onOpenSteps }: Poin
   const link = useMessages(stepLinks);
   const locale = useLocale();
   const { colors } = useTheme();
-  const list = useRef<ScrollView>(null);
+  const list = useRef<ComponentRef<typeof ScrollView>>(null);
   const { reading } = selection;
 
   useEffect(() => {

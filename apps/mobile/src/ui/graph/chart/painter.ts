@@ -11,13 +11,15 @@ import { fontFamily, SVGRenderer } from './library';
 register([SVGRenderer]);
 
 type Outline = Exclude<Shape, TextShape>;
+type Pen = Pick<CanvasPath, 'moveTo' | 'lineTo' | 'rect' | 'arc' | 'closePath'>;
 
-function addLine(path: CanvasPath, pixels: readonly Pixel[]): void {
+function addLine(path: Pen, pixels: readonly Pixel[]): void {
   pixels.forEach((pixel, index) => (index === 0 ? path.moveTo(pixel[0], pixel[1]) : path.lineTo(pixel[0], pixel[1])));
 }
 
 const OutlineElement = graphic.extendShape({
-  buildPath(path: CanvasPath, { outline }: { outline: Outline }) {
+  buildPath(path: Pen, shape) {
+    const outline: Outline = shape.outline;
     switch (outline.kind) {
       case 'lines':
         return outline.lines.forEach((line) => addLine(path, line));
