@@ -1,0 +1,4 @@
+export { DiagnosisNote } from './DiagnosisNote';
+export { messages as answerMessages } from './messages';
+export { PartAnswer } from './PartAnswer';
+export { useAnnounceMarking } from './useAnnounceMarking';
