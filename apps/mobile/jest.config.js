@@ -13,6 +13,8 @@ const untranspiled = [
   'echarts',
   'zrender',
   'mingo',
+  '@noble',
+  'uuid',
   'marked',
   'lucide-react-native',
 ];

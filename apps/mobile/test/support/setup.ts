@@ -1,5 +1,6 @@
 import { configure } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
+import { runInThisContext } from 'node:vm';
 import { wipeDisk } from './nativeSqlite';
 
 jest.mock('../../../../node_modules/expo-sqlite/build/ExpoSQLite', () => require('./nativeSqlite'));
@@ -7,6 +8,10 @@ jest.mock('../../../../node_modules/expo-sqlite/build/ExpoSQLite', () => require
 jest.mock('../../../../node_modules/expo-sqlite/build/SQLiteDevToolsClient');
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock.js'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
+
+// Expo's fetch needs native code. Node's takes its place, so that tests can talk to real servers.
+Object.assign(globalThis, runInThisContext('({ fetch, AbortController })'));
 
 // The preset's stand-in for TextInput lacks this method.
 Object.assign(TextInput.prototype, { setSelection: jest.fn() });

@@ -3,6 +3,10 @@ import { type ContentSource } from './source';
 
 const TIMEOUT_MS = 5000;
 
+/** A refresh must get past the device's HTTP cache. Expo's fetch ignores `cache`, and in a browser the header needs CORS. */
+const REVALIDATE: RequestInit =
+  process.env.EXPO_OS === 'web' ? { cache: 'no-cache' } : { headers: { 'Cache-Control': 'no-cache' } };
+
 /** Counts as it reads, because a compressed or endless reply states no true length. */
 async function readText(body: ReadableStream<Uint8Array>): Promise<string> {
   const reader = body.getReader();
@@ -24,7 +28,7 @@ export const httpSource = (address: string): ContentSource => ({
     try {
       const response = await fetch(`${address}/content/${key}`, {
         signal: request.signal,
-        cache: 'no-cache',
+        ...REVALIDATE,
         // A redirect could lead to a host that the student has nothing to do with.
         redirect: 'error',
       });

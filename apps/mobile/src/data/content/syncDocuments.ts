@@ -1,9 +1,10 @@
-import { CONTENT_KEYS, type ContentKey, readDocument } from '@curve-sketch/content/documents';
+import { CONTENT_KEYS, type ContentKey, readDocumentInSteps } from '@curve-sketch/content/documents';
 import { type Database } from '../database/collections';
 import { type CachedDocument } from './collection';
 import { type ContentSource } from './source';
 
 const FETCH_INTERVAL_MS = 12 * 60 * 60 * 1000;
+const WORK_SLICE_MS = 12;
 
 export interface SyncRequest {
   readonly source: ContentSource;
@@ -21,8 +22,19 @@ function isFresh({ origin, fetchedAt }: CachedDocument, request: SyncRequest): b
   return origin === request.origin && age >= 0 && age < FETCH_INTERVAL_MS;
 }
 
+/** Checking thousands of answer keys takes seconds on a phone, so the screen gets a turn in between. */
+async function withPauses<Result>(steps: Generator<void, Result>): Promise<Result> {
+  let sliceStart = performance.now();
+  for (let step = steps.next(); ; step = steps.next()) {
+    if (step.done) return step.value;
+    if (performance.now() - sliceStart < WORK_SLICE_MS) continue;
+    await new Promise((resolve) => setTimeout(resolve));
+    sliceStart = performance.now();
+  }
+}
+
 async function fetchValidJson(source: ContentSource, key: ContentKey): Promise<string> {
-  const reading = readDocument(key, await source.get(key));
+  const reading = await withPauses(readDocumentInSteps(key, await source.get(key)));
   if (reading.dropped > 0) console.warn(`Content ${key}: dropped ${reading.dropped} invalid item(s).`);
   if (!reading.ok) throw new Error(`The document was refused (${reading.reason}).`);
   return JSON.stringify(reading.value);

@@ -1,4 +1,5 @@
-import { coefficientTexts, type Cubic } from '@curve-sketch/core/algebra';
+import { coefficientTexts, type Cubic, cubicOf } from '@curve-sketch/core/algebra';
+import { rationalFromText } from '@curve-sketch/core/number';
 import { type Database } from '../database/collections';
 import { mapped, type Stream } from '../database/mapped';
 import { type SavedFunction } from './collection';
@@ -14,6 +15,9 @@ export interface SavedPage {
   readonly rows: readonly SavedFunction[];
   readonly hasMore: boolean;
 }
+
+export const cubicOfSaved = ({ a, b, c, d, form }: SavedFunction): Cubic =>
+  cubicOf(rationalFromText(a), rationalFromText(b), rationalFromText(c), rationalFromText(d), form);
 
 /** The latest saves first. Reads no more rows than it is asked for, however many there are. */
 export const recentFunctions = (database: Database, limit: number): Stream<SavedPage> =>
