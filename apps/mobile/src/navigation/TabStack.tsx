@@ -33,7 +33,7 @@ export function TabStack({ home, paths }: Tab): ReactElement {
           <Stack.Screen
             key={name}
             name={name}
-            component={(screens[name] ?? View) as ComponentType}
+            component={screens[name] as ComponentType}
             options={{ title: t(name) }}
           />
         ))}

@@ -1,5 +1,5 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
-import { type Tab, type TabRoutes, tabs } from './routes';
+import { APP_PREFIX, type Tab, type TabRoutes, tabs } from './routes';
 
 const config = {
   screens: Object.fromEntries(
@@ -7,4 +7,4 @@ const config = {
   ),
 } as LinkingOptions<TabRoutes>['config'];
 
-export const linking: LinkingOptions<TabRoutes> = { prefixes: ['curvesketch://'], config, getStateFromPath };
+export const linking: LinkingOptions<TabRoutes> = { prefixes: [APP_PREFIX], config, getStateFromPath };

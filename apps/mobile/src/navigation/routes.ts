@@ -73,6 +73,9 @@ export const tabs = {
   },
 } satisfies Record<string, Tab>;
 
+/** Opens the installed app. */
+export const APP_PREFIX = 'curvesketch://';
+
 export type TabName = keyof typeof tabs;
 export type TabRoutes = Record<TabName, NavigatorScreenParams<Routes> | undefined>;
 

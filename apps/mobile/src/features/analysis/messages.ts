@@ -1,10 +1,6 @@
 import { type Catalogue } from '@curve-sketch/language/catalogue';
 
 export const messages = {
-  unreadable: { en: 'This function cannot be analysed', de: 'Diese Funktion lässt sich nicht untersuchen' },
-  correct: { en: 'Correct the function', de: 'Funktion korrigieren' },
-  enter: { en: 'Enter a function', de: 'Funktion eingeben' },
-
   expansion: { en: 'First: the standard form', de: 'Vorab: die allgemeine Form' },
   more: { en: 'More about this function', de: 'Mehr zu dieser Funktion' },
   share: { en: 'Take it along', de: 'Mitnehmen' },

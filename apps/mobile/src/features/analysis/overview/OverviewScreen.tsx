@@ -7,12 +7,10 @@ import { type Navigation, type ScreenProps } from '../../../navigation/routes';
 import { Button, IconButton, Panel, Screen, sizes, space, Text, useLocale, useMessages } from '../../../ui';
 import { InteractiveGraph } from '../../../ui/graph';
 import { StepList } from '../../../ui/steps';
-import { Definition } from '../Definition';
+import { Definition, type StudiedFunction, useSchoolOptions, WithFunction } from '../../../ui/studied';
 import { messages } from '../messages';
 import { useFirstScreenFirst } from '../useFirstScreenFirst';
-import { useSchoolOptions } from '../useSchoolOptions';
 import { warmUp } from '../warmUp';
-import { type StudiedFunction, WithFunction } from '../WithFunction';
 import { SectionCard } from './SectionCard';
 
 const LEAST_CARD_HEIGHT = 200;

@@ -1,6 +1,14 @@
 import { METHODS, obstacleTo, quickestMethod } from '@curve-sketch/core/analysis';
-import { CARDS, EXTRAS, findingsFor, type Section, type StepOptions, stepsFor } from '@curve-sketch/core/steps';
-import { sectionTitles } from '@curve-sketch/language/steps';
+import {
+  CARDS,
+  EXTRAS,
+  type Section,
+  shortcutOf,
+  shortcutSteps,
+  type StepOptions,
+  stepsFor,
+} from '@curve-sketch/core/steps';
+import { sectionTitles, shortcutNames } from '@curve-sketch/language/steps';
 import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -9,11 +17,9 @@ import { StyleSheet, View } from 'react-native';
 import { type Navigation, type Routes, type ScreenProps } from '../../../navigation/routes';
 import { Button, Screen, space, Toggle, useIsWide, useLocale, useMessages } from '../../../ui';
 import { InteractiveGraph } from '../../../ui/graph';
-import { Definition } from '../Definition';
+import { Definition, type StudiedFunction, useSchoolOptions, WithFunction } from '../../../ui/studied';
 import { messages } from '../messages';
-import { useSchoolOptions } from '../useSchoolOptions';
-import { type StudiedFunction, WithFunction } from '../WithFunction';
-import { Expansion } from './Expansion';
+import { FoldedSteps } from './FoldedSteps';
 import { FurtherLinks } from './FurtherLinks';
 import { InputFields } from './InputFields';
 import { type InputTexts, readInputs } from '../../../ui/sectionInputs';
@@ -49,6 +55,9 @@ function Steps({ f, analysis, expansion, section, params }: StepsProps): ReactEl
     return isWorkable ? { ...school, ...inputs.options, method } : null;
   }, [school, inputs, method, analysis]);
   const steps = useMemo(() => (options ? stepsFor(section, analysis, options) : []), [section, analysis, options]);
+  const shortcutNameOf = useMessages(shortcutNames);
+  const shortcut = section === 'zeros' ? shortcutOf(analysis.cubic) : null;
+  const quicker = useMemo(() => (shortcut ? shortcutSteps(analysis, school) : []), [shortcut, analysis, school]);
   const identity = [method, ...inputs.fields.map(({ text }) => text)].join(' ');
   const trying = useTryYourself(steps, identity);
   const { current } = trying;
@@ -82,14 +91,15 @@ function Steps({ f, analysis, expansion, section, params }: StepsProps): ReactEl
     >
       <View style={styles.head}>
         <Definition cubic={analysis.cubic} />
-        {expansion.length > 0 && <Expansion steps={expansion} isLinked={role === 'expansion'} />}
+        {expansion.length > 0 && (
+          <FoldedSteps title={t('expansion')} testID="expansion" steps={expansion} isLinked={role === 'expansion'} />
+        )}
         {method && (
           <MethodSelector {...{ analysis, method }} onChange={(chosen) => navigation.setParams({ method: chosen })} />
         )}
+        {shortcut && <FoldedSteps title={shortcutNameOf(shortcut)} testID="shortcut" steps={quicker} />}
         {inputs.fields.length > 0 && <InputFields fields={inputs.fields} onChange={setInputs} />}
-        {method === 'newton' && pictured && (
-          <NewtonOutcome findings={findingsFor(section, analysis, pictured.options)} />
-        )}
+        {method === 'newton' && pictured && <NewtonOutcome findings={steps.filter(({ isResult }) => isResult)} />}
         {method === 'newton' && <SafeStarts analysis={analysis} onChoose={(text) => setInputs({ start: text })} />}
         {section === 'graph' && picture}
         {options && (

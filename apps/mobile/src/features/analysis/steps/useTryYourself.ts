@@ -1,4 +1,4 @@
-import { mask, type Step } from '@curve-sketch/core/steps';
+import { hasResultToHide, mask, type Step } from '@curve-sketch/core/steps';
 import { useState } from 'react';
 import { announce, useLocale, useMessages } from '../../../ui';
 import { spokenStep } from '../../../ui/steps';
@@ -14,10 +14,8 @@ export interface TryYourself {
   readonly reveal: (wasRight?: boolean) => void;
 }
 
-const hidesSomething = (step: Step): boolean => !step.isGiven && step.claim.kind !== 'rule';
-
 function firstToWorkOut(steps: readonly Step[], from: number): number | undefined {
-  const index = steps.findIndex((step, position) => position >= from && hidesSomething(step));
+  const index = steps.findIndex((step, position) => position >= from && hasResultToHide(step));
   return index < 0 ? undefined : index;
 }
 

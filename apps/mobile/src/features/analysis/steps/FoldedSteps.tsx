@@ -3,24 +3,24 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, space, Text, Touchable, useMessages } from '../../../ui';
+import { Icon, space, Text, Touchable } from '../../../ui';
 import { StepList } from '../../../ui/steps';
-import { messages } from '../messages';
 
-interface ExpansionProps {
+interface FoldedStepsProps {
   readonly steps: readonly Step[];
-  readonly isLinked: boolean;
+  readonly title: string;
+  readonly testID: string;
+  readonly isLinked?: boolean;
 }
 
-/** Every section rests on it, so it is folded away unless a link points at it. */
-export function Expansion({ steps, isLinked }: ExpansionProps): ReactElement {
-  const t = useMessages(messages);
+/** Working beside the section's own, folded away unless a link points at it. */
+export function FoldedSteps({ title, testID, steps, isLinked = false }: FoldedStepsProps): ReactElement {
   const [isOpen, setOpen] = useState(isLinked);
   return (
-    <View testID="expansion">
-      <Touchable label={t('expansion')} aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.row}>
+    <View testID={testID}>
+      <Touchable label={title} aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.row}>
         <Text tone="accent" style={styles.label}>
-          {t('expansion')}
+          {title}
         </Text>
         <Icon as={isOpen ? ChevronUp : ChevronDown} color="accent" size={20} />
       </Touchable>

@@ -1,7 +1,7 @@
 import { type Cubic } from '@curve-sketch/core/algebra';
 import { definitionOf } from '@curve-sketch/core/formula';
 import { type ReactElement, useMemo } from 'react';
-import { Formula } from '../../ui/formula';
+import { Formula } from '../formula';
 
 /** f(x) = …, at the head of a screen. */
 export function Definition({ cubic, size }: { readonly cubic: Cubic; readonly size?: number }): ReactElement {

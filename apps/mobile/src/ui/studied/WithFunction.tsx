@@ -2,11 +2,10 @@ import { analyse, type Analysis } from '@curve-sketch/core/analysis';
 import { parseTerm } from '@curve-sketch/core/input';
 import { expansionSteps, type Step } from '@curve-sketch/core/steps';
 import { refusalText } from '@curve-sketch/language/refusals';
-import { useNavigation } from '@react-navigation/native';
+import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactElement, useMemo } from 'react';
-import { type Navigation } from '../../navigation/routes';
-import { Button, EmptyState, Screen, useLocale, useMessages } from '../../ui';
+import { Button, EmptyState, Screen, useLocale, useMessages } from '..';
 import { messages } from './messages';
 
 export interface StudiedFunction {
@@ -16,6 +15,8 @@ export interface StudiedFunction {
   /** Empty where the term was in standard form already. */
   readonly expansion: readonly Step[];
 }
+
+type Navigation = NavigationProp<{ AnalyseTab: { screen: 'Input'; params: { f: string }; pop: boolean } }>;
 
 interface WithFunctionProps {
   /** From a URL, and so possibly anything. */

@@ -1,0 +1,3 @@
+export { Definition } from './Definition';
+export { useSchoolOptions } from './useSchoolOptions';
+export { type StudiedFunction, WithFunction } from './WithFunction';
