@@ -60,6 +60,8 @@ export default tseslint.config(
   js.configs.recommended,
   tseslint.configs.strict,
   { languageOptions: { globals: globals.node }, rules: { eqeqeq: 'error' } },
+  // A platform's twin has to take parameters that only the other platform reads.
+  { rules: { '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }] } },
   { files: ['apps/{mobile,console}/src/**'], ...reactHooks.configs.flat.recommended },
   {
     files: ['{packages,apps}/*/src/**/*.{ts,tsx}', '{scripts,bench}/**/*.ts'],

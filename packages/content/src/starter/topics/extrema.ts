@@ -3,6 +3,7 @@ import { type StarterTopic } from './starterTopic';
 export const extrema: StarterTopic = {
   name: 'extrema',
   explains: 'extrema',
+  hasClip: true,
   de: {
     title: 'Hoch-, Tief- und Sattelpunkte',
     text: String.raw`In einem Hoch- oder Tiefpunkt ist die Tangente waagerecht. Die **notwendige Bedingung** lautet deshalb $f'(x) = 0$. Was an so einer Stelle vorliegt, verrät die zweite Ableitung:

@@ -3,6 +3,7 @@ import { type StarterTopic } from './starterTopic';
 export const horner: StarterTopic = {
   name: 'horner',
   explains: 'horner',
+  hasClip: true,
   de: {
     title: 'Das Horner-Schema',
     text: String.raw`Kennst du eine Nullstelle, spaltet das Horner-Schema sie ab. Dafür musst du nur multiplizieren und addieren, und übrig bleibt eine quadratische Gleichung.
