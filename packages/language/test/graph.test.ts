@@ -1,11 +1,23 @@
 import { analyse } from '@curve-sketch/core/analysis';
-import { type Box, columnOf, fitted, type Picture, rowOf, type Scene, sceneOf, textBox, wholePicture, withCurves } from '@curve-sketch/core/plot';
+import {
+  type Box,
+  columnOf,
+  fitted,
+  type Picture,
+  rowOf,
+  type Scene,
+  sceneOf,
+  textBox,
+  wholePicture,
+  withCurves,
+} from '@curve-sketch/core/plot';
 import { describe, expect, test } from 'vitest';
 import { cubicFrom, familyCubics, hardCubics, termFrom } from '../../core/test/reference';
 import { LANGUAGES, usualLocale } from '../src/catalogue';
 import { describePicture, plotWording } from '../src/graph';
 
-const pictureFor = (a: string, b: string, c: string, d: string): Picture => wholePicture(analyse(cubicFrom({ a, b, c, d })));
+const pictureFor = (a: string, b: string, c: string, d: string): Picture =>
+  wholePicture(analyse(cubicFrom({ a, b, c, d })));
 
 const share = (a: Box, b: Box): boolean =>
   Math.min(a.left + a.width, b.left + b.width) > Math.max(a.left, b.left) &&
@@ -22,11 +34,18 @@ function flawsOf(scene: Scene): string[] {
   const obstacles = [
     { name: 'the x-axis', box: { left: 0, top: rowOf(scene, 0) - 1, width, height: 2 } },
     { name: 'the y-axis', box: { left: columnOf(scene, 0) - 1, top: 0, width: 2, height } },
-    ...scene.markers.map(({ centre: [x, y] }) => ({ name: 'a marker', box: { left: x - 7, top: y - 7, width: 14, height: 14 } })),
+    ...scene.markers.map(({ centre: [x, y] }) => ({
+      name: 'a marker',
+      box: { left: x - 7, top: y - 7, width: 14, height: 14 },
+    })),
   ];
   return texts.flatMap(({ name, box }, index) => [
-    ...[...texts.slice(0, index), ...obstacles].filter((other) => share(box, other.box)).map((other) => `${name} is on ${other.name}`),
-    ...(box.left < 0 || box.top < 0 || box.left + box.width > width || box.top + box.height > height ? [`${name} is cut off`] : []),
+    ...[...texts.slice(0, index), ...obstacles]
+      .filter((other) => share(box, other.box))
+      .map((other) => `${name} is on ${other.name}`),
+    ...(box.left < 0 || box.top < 0 || box.left + box.width > width || box.top + box.height > height
+      ? [`${name} is cut off`]
+      : []),
   ]);
 }
 
@@ -52,7 +71,10 @@ describe.each([
         const wording = plotWording(usualLocale(language));
         const scene = sceneOf(picture, { viewport: { x, y }, size }, { wording });
         expect(flawsOf(scene), term).toEqual([]);
-        expect(scene.markers.flatMap(({ points }) => points), term).toHaveLength(picture.points.length);
+        expect(
+          scene.markers.flatMap(({ points }) => points),
+          term,
+        ).toHaveLength(picture.points.length);
         scene.markers.forEach(({ points }, index) =>
           expect(wording.labels(points), term).toContainEqual(scene.labels[index]?.texts.map(({ text }) => text)),
         );
@@ -64,7 +86,13 @@ describe.each([
 test('labels follow each language’s notation and the student’s separator', () => {
   const { points } = pictureFor('1', '0', '-3', '0');
   const labels = (wording: ReturnType<typeof plotWording>) => points.map((point) => wording.labels([point])[0]![0]);
-  expect(labels(plotWording(usualLocale('de')))).toEqual(['N₁(−1,7321 | 0)', 'H(−1 | 2)', 'N₂ = W(0 | 0)', 'T(1 | −2)', 'N₃(1,7321 | 0)']);
+  expect(labels(plotWording(usualLocale('de')))).toEqual([
+    'N₁(−1,7321 | 0)',
+    'H(−1 | 2)',
+    'N₂ = W(0 | 0)',
+    'T(1 | −2)',
+    'N₃(1,7321 | 0)',
+  ]);
   expect(labels(plotWording({ language: 'en', decimalSeparator: 'comma' }))[0]).toBe('Zero (−1,7321; 0)');
   expect(plotWording(usualLocale('de')).number('-2.5e7')).toBe('−2,5·10⁷');
 });

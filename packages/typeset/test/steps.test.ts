@@ -1,6 +1,14 @@
 import { analyse, METHODS, obstacleTo } from '@curve-sketch/core/analysis';
 import { cellTex, toTexRows } from '@curve-sketch/core/formula';
-import { CARDS, EXTRAS, findingsFor, mask, type SchoolOptions, type StepOptions, stepsFor } from '@curve-sketch/core/steps';
+import {
+  CARDS,
+  EXTRAS,
+  findingsFor,
+  mask,
+  type SchoolOptions,
+  type StepOptions,
+  stepsFor,
+} from '@curve-sketch/core/steps';
 import { LANGUAGES, usualLocale } from '@curve-sketch/language/catalogue';
 import { expect, it } from 'vitest';
 import { cubicFrom, type ReferenceCubic, referenceCubics } from '../../core/test/reference';

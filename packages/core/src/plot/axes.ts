@@ -85,14 +85,14 @@ export function axesOf(view: View, margin: number, wording: Wording, fontSize: n
   if (inView.x) {
     const arrow = upright(width - ARROW.length, row - ARROW.reach, row + ARROW.reach);
     const isCrossed = inView.y && column > width - nameWidth - 6;
-const end = isCrossed ? column - TICK_REACH : width;
-addEnd('x', [end - nameWidth / 2 - 3, beside(row, nameHeight, height, -1)], [...arrow, [width, row]]);
+    const end = isCrossed ? column - TICK_REACH : width;
+    addEnd('x', [end - nameWidth / 2 - 3, beside(row, nameHeight, height, -1)], [...arrow, [width, row]]);
     taken.push(boxAround([width / 2, row], width, 2 * TICK_REACH));
   }
   if (inView.y) {
     const arrow = level(ARROW.length, column - ARROW.reach, column + ARROW.reach);
     const end = inView.x && row < nameHeight + 6 ? row + TICK_REACH : 0;
-addEnd('y', [beside(column, nameWidth + 2, width, 1), end + nameHeight / 2 + 2], [...arrow, [column, 0]]);
+    addEnd('y', [beside(column, nameWidth + 2, width, 1), end + nameHeight / 2 + 2], [...arrow, [column, 0]]);
     taken.push(boxAround([column, height / 2], 2 * TICK_REACH, height));
   }
 

@@ -2,7 +2,21 @@ import { expect, test } from 'vitest';
 import { valueAt } from '../../src/algebra';
 import { analyse } from '../../src/analysis';
 import { powerOfTen, rational, type Rational, toNumber } from '../../src/number';
-import { CURVE_NAMES, distance, moved, nearestOnSegment, type Picture, type Pixel, pixelOf, pointAt, segmentsOf, traceCurve, type View, viewOfPoint, wholePicture } from '../../src/plot';
+import {
+  CURVE_NAMES,
+  distance,
+  moved,
+  nearestOnSegment,
+  type Picture,
+  type Pixel,
+  pixelOf,
+  pointAt,
+  segmentsOf,
+  traceCurve,
+  type View,
+  viewOfPoint,
+  wholePicture,
+} from '../../src/plot';
 import { cubicFrom, sampleCubics, termFrom } from '../reference';
 import { fittedView, PHONE, pictureFor } from './support';
 
@@ -35,7 +49,8 @@ test('the drawn curves stay within half a pixel of the true ones, down to the li
   for (const entry of sampleCubics(4)) {
     const picture = wholePicture(analyse(cubicFrom(entry)));
     const closeUps = picture.points.map((point) => ({ viewport: viewOfPoint(picture, point), size: PHONE }));
-    for (const name of CURVE_NAMES) expect(worstError(picture, name, fittedView(picture)), termFrom(entry)).toBeLessThan(0.5);
+    for (const name of CURVE_NAMES)
+      expect(worstError(picture, name, fittedView(picture)), termFrom(entry)).toBeLessThan(0.5);
     for (const view of [...closeUps, ...closeUps.map(zoomedToTheLimit)]) {
       expect(worstError(picture, 'f', view), termFrom(entry)).toBeLessThan(0.5);
     }
@@ -51,5 +66,8 @@ test('the curve never ends inside the plot, however steep it is', () => {
   const picture = pictureFor('0.0001 1000 0 -1000');
   const view = { viewport: { x: { from: -2e7, to: 1e7 }, y: { from: -2000, to: 2000 } }, size: PHONE };
   const rows = traceCurve(picture.curves.f, view, view.viewport).map((line) => line.map(([, row]) => Math.round(row)));
-  expect(rows.map((line) => [line[0], Math.max(...line), line[line.length - 1]])).toEqual([[300, 300, 0], [0, 225, 0]]);
+  expect(rows.map((line) => [line[0], Math.max(...line), line[line.length - 1]])).toEqual([
+    [300, 300, 0],
+    [0, 225, 0],
+  ]);
 });

@@ -1,7 +1,25 @@
 import { describe, expect, test } from 'vitest';
 import { analyse, runNewton } from '../../src/analysis';
 import { decimalText, rationalFromText } from '../../src/number';
-import { boxOf, FINGER_WIDTH, holds, markersOf, newtonPicture, type Picture, pictureOf, pixelOf, sceneOf, spanOf, tangentCount, tappedAt, type View, viewOfGroup, viewOfPoint, wholePicture, withCurves } from '../../src/plot';
+import {
+  boxOf,
+  FINGER_WIDTH,
+  holds,
+  markersOf,
+  newtonPicture,
+  type Picture,
+  pictureOf,
+  pixelOf,
+  sceneOf,
+  spanOf,
+  tangentCount,
+  tappedAt,
+  type View,
+  viewOfGroup,
+  viewOfPoint,
+  wholePicture,
+  withCurves,
+} from '../../src/plot';
 import { cubicFrom, referenceCubics, termFrom } from '../reference';
 import { analysisOf, fittedView, PHONE, pictureFor, plainWording } from './support';
 
@@ -27,7 +45,12 @@ describe('markers', () => {
     const picture = pictureFor('0.0001 1000 0 -1000');
     const markers = markersOf(picture.points, fittedView(picture), FINGER_WIDTH);
     expect(markers.map(({ points }) => points.length)).toEqual([1, 1, 1, 3]);
-    expect(namesIn(picture, { viewport: viewOfGroup(markers[3]!.points), size: PHONE })).toEqual(['zero', 'min', 'zero', 'f']);
+    expect(namesIn(picture, { viewport: viewOfGroup(markers[3]!.points), size: PHONE })).toEqual([
+      'zero',
+      'min',
+      'zero',
+      'f',
+    ]);
   });
 
   test('every point of the list zooms into view, with a marker of its own unless it is beyond the limit', () => {
@@ -38,7 +61,9 @@ describe('markers', () => {
         const marker = markersOf(picture.points, view, FINGER_WIDTH).find(({ points }) => points.includes(point))!;
         expect(holds(boxOf(PHONE), marker.centre), termFrom(entry)).toBe(true);
         for (const other of marker.points) {
-          expect(Math.abs(other.x - point.x), termFrom(entry)).toBeLessThanOrEqual(2e-12 * Math.max(1, Math.abs(point.x)));
+          expect(Math.abs(other.x - point.x), termFrom(entry)).toBeLessThanOrEqual(
+            2e-12 * Math.max(1, Math.abs(point.x)),
+          );
         }
       }
     }
@@ -46,7 +71,9 @@ describe('markers', () => {
 
   test('f′ comes into view even where it lies above all of f', () => {
     const picture = pictureFor('1 0 500 -1000');
-    expect(withCurves({ ...picture, range: { ...picture.range, y: { from: -9, to: 9 } } }, ['f', 'f1']).range.y.to).toBeGreaterThan(500);
+    expect(
+      withCurves({ ...picture, range: { ...picture.range, y: { from: -9, to: 9 } } }, ['f', 'f1']).range.y.to,
+    ).toBeGreaterThan(500);
   });
 });
 
@@ -56,7 +83,9 @@ describe('a tap', () => {
   const tap = (x: number, y: number) => tappedAt(picture, scene, pixelOf(scene, { x, y }));
   const reading = (x: number, y: number) => {
     const tapped = tap(x, y);
-    return tapped?.kind === 'curve' && [tapped.curve, decimalText(tapped.point.exact.x), decimalText(tapped.point.exact.y)];
+    return (
+      tapped?.kind === 'curve' && [tapped.curve, decimalText(tapped.point.exact.x), decimalText(tapped.point.exact.y)]
+    );
   };
 
   test('finds a marker before the curve', () => {
@@ -85,25 +114,41 @@ describe('pictures', () => {
   });
 
   test('the stretches of monotonicity and curvature are named in the plot', () => {
-    expect(namesIn(pictureOf('monotonicity', analysis))).toEqual(['max', 'min', 'increasing', 'decreasing', 'increasing', 'f']);
+    expect(namesIn(pictureOf('monotonicity', analysis))).toEqual([
+      'max',
+      'min',
+      'increasing',
+      'decreasing',
+      'increasing',
+      'f',
+    ]);
     expect(namesIn(pictureOf('curvature', analysis))).toEqual(['inflection', 'concaveDown', 'concaveUp', 'f']);
   });
 
   test('an interval marks its greatest and least value, and a table its points', () => {
     const interval = pictureOf('interval', analysis, { interval: { from: number('0'), to: number('3') } });
-    expect(interval.points).toMatchObject([{ x: 1, y: -1, roles: [{ name: 'least' }] }, { x: 3, y: 19, roles: [{ name: 'greatest' }] }]);
-    const table = pictureOf('valueTable', analysis, { table: { from: number('-1'), to: number('1'), step: number('1') } });
+    expect(interval.points).toMatchObject([
+      { x: 1, y: -1, roles: [{ name: 'least' }] },
+      { x: 3, y: 19, roles: [{ name: 'greatest' }] },
+    ]);
+    const table = pictureOf('valueTable', analysis, {
+      table: { from: number('-1'), to: number('1'), step: number('1') },
+    });
     expect(table.overlays).toMatchObject([{ at: { x: -1, y: 3 } }, { at: { x: 0, y: 1 } }, { at: { x: 1, y: -1 } }]);
   });
 
-  test.each(['2', '1', '1.0001', '-0.9', '10000000000'])('each Newton tangent from %s is in view, down to the axis', (start) => {
-    const run = runNewton(analysis, number(start));
-    for (let count = 1; count <= tangentCount(run); count++) {
-      const picture = newtonPicture(wholePicture(analysis), run, count);
-      const [line, other] = picture.overlays.filter((overlay) => overlay.kind === 'line');
-      const foot = { x: line!.through.x - (line!.slope === 0 ? 0 : line!.through.y / line!.slope), y: 0 };
-      expect(other).toBeUndefined();
-      for (const point of [line!.through, foot]) expect(holds(boxOf(PHONE), pixelOf(fittedView(picture), point))).toBe(true);
-    }
-  });
+  test.each(['2', '1', '1.0001', '-0.9', '10000000000'])(
+    'each Newton tangent from %s is in view, down to the axis',
+    (start) => {
+      const run = runNewton(analysis, number(start));
+      for (let count = 1; count <= tangentCount(run); count++) {
+        const picture = newtonPicture(wholePicture(analysis), run, count);
+        const [line, other] = picture.overlays.filter((overlay) => overlay.kind === 'line');
+        const foot = { x: line!.through.x - (line!.slope === 0 ? 0 : line!.through.y / line!.slope), y: 0 };
+        expect(other).toBeUndefined();
+        for (const point of [line!.through, foot])
+          expect(holds(boxOf(PHONE), pixelOf(fittedView(picture), point))).toBe(true);
+      }
+    },
+  );
 });

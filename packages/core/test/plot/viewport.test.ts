@@ -1,24 +1,75 @@
 import { describe, expect, test } from 'vitest';
-import { canStandIn, driftOf, FINEST_SHARE, isAtFinest, moved, moveOfFingers, NO_ZOOM, pixelOf, pointAt, roundStep, spanOf, ticksIn, type View } from '../../src/plot';
+import {
+  canStandIn,
+  driftOf,
+  FINEST_SHARE,
+  isAtFinest,
+  moved,
+  moveOfFingers,
+  NO_ZOOM,
+  pixelOf,
+  pointAt,
+  roundStep,
+  spanOf,
+  ticksIn,
+  type View,
+} from '../../src/plot';
 import { PHONE } from './support';
 
 const view: View = { viewport: { x: { from: -4, to: 4 }, y: { from: -3, to: 3 } }, size: PHONE };
 
 describe('moving', () => {
   test('one finger pans and keeps the scale', () => {
-    expect(moved(view, moveOfFingers([[100, 100]], [[140, 150]]))).toEqual({ x: { from: -5, to: 3 }, y: { from: -2, to: 4 } });
+    expect(moved(view, moveOfFingers([[100, 100]], [[140, 150]]))).toEqual({
+      x: { from: -5, to: 3 },
+      y: { from: -2, to: 4 },
+    });
   });
 
   test('the points under two fingers stay under them', () => {
-    const viewport = moved(view, moveOfFingers([[100, 100], [140, 160]], [[90, 60], [170, 180]]));
+    const viewport = moved(
+      view,
+      moveOfFingers(
+        [
+          [100, 100],
+          [140, 160],
+        ],
+        [
+          [90, 60],
+          [170, 180],
+        ],
+      ),
+    );
     const [x, y] = pixelOf({ ...view, viewport }, pointAt(view, [140, 160]));
     expect(x).toBeCloseTo(170);
     expect(y).toBeCloseTo(180);
   });
 
   test('a pinch along an axis stretches only that axis', () => {
-    expect(moveOfFingers([[100, 100], [200, 105]], [[50, 100], [250, 110]]).zoom).toEqual({ x: 2, y: 1 });
-    expect(moveOfFingers([[100, 100], [100, 200]], [[100, 125], [100, 175]]).zoom).toEqual({ x: 1, y: 0.5 });
+    expect(
+      moveOfFingers(
+        [
+          [100, 100],
+          [200, 105],
+        ],
+        [
+          [50, 100],
+          [250, 110],
+        ],
+      ).zoom,
+    ).toEqual({ x: 2, y: 1 });
+    expect(
+      moveOfFingers(
+        [
+          [100, 100],
+          [100, 200],
+        ],
+        [
+          [100, 125],
+          [100, 175],
+        ],
+      ).zoom,
+    ).toEqual({ x: 1, y: 0.5 });
   });
 
   test.each([8, 1 / 8])('zooming by %f again and again stops at a limit, with the shape kept', (factor) => {

@@ -1,7 +1,17 @@
 import { type Analysis, quickestMethod } from '@curve-sketch/core/analysis';
 import { definitionOf, toText } from '@curve-sketch/core/formula';
 import { pictureOf } from '@curve-sketch/core/plot';
-import { CARDS, defaultInputs, EXTRAS, type Finding, findingsFor, type Section, type Step, type StepOptions, stepsFor } from '@curve-sketch/core/steps';
+import {
+  CARDS,
+  defaultInputs,
+  EXTRAS,
+  type Finding,
+  findingsFor,
+  type Section,
+  type Step,
+  type StepOptions,
+  stepsFor,
+} from '@curve-sketch/core/steps';
 import { type Locale, translate } from '@curve-sketch/language/catalogue';
 import { methodNames, say, sectionTitles, transcript } from '@curve-sketch/language/steps';
 import { element, escaped } from '../markup';
@@ -91,7 +101,8 @@ export const reportDocument = (report: Report): PrintDocument =>
 /** The same as plain text. */
 export function reportText(report: Report): string {
   const { analysis, locale } = report;
-  const line = ({ say: label, claim }: Finding): string => say(label, locale) + (claim ? `: ${toText(claim, locale)}` : '');
+  const line = ({ say: label, claim }: Finding): string =>
+    say(label, locale) + (claim ? `: ${toText(claim, locale)}` : '');
   const chapters = chaptersOf(report)
     .filter(({ steps, findings }) => steps.length + findings.length > 0)
     .map(({ title, note, steps, findings }) => {

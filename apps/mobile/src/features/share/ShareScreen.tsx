@@ -50,7 +50,14 @@ function TakeAlong({ f, analysis, expansion, route }: StudiedFunction & ScreenPr
   };
 
   const action = (
-    <Button testID="share-document" icon={FileText} label={t(documentAction)} aria-busy={isBusy} disabled={isBusy} onPress={send} />
+    <Button
+      testID="share-document"
+      icon={FileText}
+      label={t(documentAction)}
+      aria-busy={isBusy}
+      disabled={isBusy}
+      onPress={send}
+    />
   );
   return (
     <Screen testID="share-screen" actions={action}>
@@ -60,15 +67,44 @@ function TakeAlong({ f, analysis, expansion, route }: StudiedFunction & ScreenPr
       <Text variant="subheading" level={2}>
         {t('document')}
       </Text>
-      <Field testID="share-label" label={t('label')} value={label} maxLength={LONGEST_HEADING} onChangeText={setLabel} />
+      <Field
+        testID="share-label"
+        label={t('label')}
+        value={label}
+        maxLength={LONGEST_HEADING}
+        onChangeText={setLabel}
+      />
       <View>
-        <Toggle testID="share-steps" label={t('withSteps')} detail={t('withStepsDetail')} value={withSteps} onChange={setWithSteps} />
-        <Toggle testID="share-extras" label={t('withExtras')} detail={t('withExtrasDetail')} value={withExtras} onChange={setWithExtras} />
+        <Toggle
+          testID="share-steps"
+          label={t('withSteps')}
+          detail={t('withStepsDetail')}
+          value={withSteps}
+          onChange={setWithSteps}
+        />
+        <Toggle
+          testID="share-extras"
+          label={t('withExtras')}
+          detail={t('withExtrasDetail')}
+          value={withExtras}
+          onChange={setWithExtras}
+        />
       </View>
       {withSteps && methods.length > 1 && (
-        <Choice label={t('method')} value={method} onChange={setMethod} options={methods.map((value) => ({ value, label: nameOf(value) }))} />
+        <Choice
+          label={t('method')}
+          value={method}
+          onChange={setMethod}
+          options={methods.map((value) => ({ value, label: nameOf(value) }))}
+        />
       )}
-      <Button testID="share-text" kind="secondary" icon={Copy} label={t('copyText')} onPress={() => copy(reportText(report), t('textCopied'))} />
+      <Button
+        testID="share-text"
+        kind="secondary"
+        icon={Copy}
+        label={t('copyText')}
+        onPress={() => copy(reportText(report), t('textCopied'))}
+      />
       <View>
         <Text variant="subheading" level={2}>
           {t('links')}

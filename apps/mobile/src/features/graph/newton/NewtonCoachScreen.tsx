@@ -49,7 +49,13 @@ function NewtonCoach({ analysis, route, navigation }: StudiedFunction & ScreenPr
   const isOver = tangents === lesson.count;
   const actions = lesson.count > 0 && (
     <>
-      <IconButton testID="newton-previous" icon={ChevronLeft} label={t('previous')} disabled={tangents === 0} onPress={() => goTo(tangents - 1)} />
+      <IconButton
+        testID="newton-previous"
+        icon={ChevronLeft}
+        label={t('previous')}
+        disabled={tangents === 0}
+        onPress={() => goTo(tangents - 1)}
+      />
       <Button
         testID="newton-next"
         kind={isOver ? 'secondary' : 'primary'}
@@ -57,7 +63,13 @@ function NewtonCoach({ analysis, route, navigation }: StudiedFunction & ScreenPr
         onPress={() => goTo(isOver ? 0 : tangents + 1)}
         style={{ flexBasis: 0 }}
       />
-      <IconButton testID="newton-last" icon={ChevronsRight} label={t('last')} disabled={isOver} onPress={() => goTo(lesson.count)} />
+      <IconButton
+        testID="newton-last"
+        icon={ChevronsRight}
+        label={t('last')}
+        disabled={isOver}
+        onPress={() => goTo(lesson.count)}
+      />
     </>
   );
 

@@ -47,7 +47,15 @@ export function StartChooser({ offers, onChoose }: StartChooserProps): ReactElem
         {t('chooseStart')}
       </Text>
       <Offers offers={offers} onChoose={chooseOffer} />
-      <MathField testID="coach-start" layout="number" label={t('ownStart')} value={typed} error={error} onChangeText={edit} onSubmit={submit} />
+      <MathField
+        testID="coach-start"
+        layout="number"
+        label={t('ownStart')}
+        value={typed}
+        error={error}
+        onChangeText={edit}
+        onSubmit={submit}
+      />
       <Button testID="coach-use-start" kind="secondary" label={t('useStart')} onPress={submit} />
     </View>
   );

@@ -1,5 +1,17 @@
 import { type Analysis, cycleIn, type NewtonRun, runNewton } from '@curve-sketch/core/analysis';
-import { call, type Claim, type Expr, fraction, linksOf, minus, resultForms, roundedExpr, statement, symbol, X } from '@curve-sketch/core/formula';
+import {
+  call,
+  type Claim,
+  type Expr,
+  fraction,
+  linksOf,
+  minus,
+  resultForms,
+  roundedExpr,
+  statement,
+  symbol,
+  X,
+} from '@curve-sketch/core/formula';
 import { isZero, magnitudeOf, type Rational } from '@curve-sketch/core/number';
 import { tangentCount } from '@curve-sketch/core/plot';
 import { type narration } from './messages';

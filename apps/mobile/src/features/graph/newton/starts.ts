@@ -1,6 +1,15 @@
 import { type Analysis, clearNeighbourOf, type Point, suggestStarts } from '@curve-sketch/core/analysis';
 import { call, type Claim, linksOf, roundedExpr, whole } from '@curve-sketch/core/formula';
-import { compare, decimalPlacesOf, decimalText, isRational, magnitudeOf, type Rational, RESULT_PLACES, signOf } from '@curve-sketch/core/number';
+import {
+  compare,
+  decimalPlacesOf,
+  decimalText,
+  isRational,
+  magnitudeOf,
+  type Rational,
+  RESULT_PLACES,
+  signOf,
+} from '@curve-sketch/core/number';
 
 /** A start value to offer, and what it has to teach. */
 export type Offer = { readonly start: Rational } & (
@@ -12,7 +21,11 @@ export type Offer = { readonly start: Rational } & (
 /** One for each zero, then one that fails where there is a simple one. */
 export function offersFor(analysis: Analysis): Offer[] {
   const { zeros, extrema, saddle, inflection } = analysis;
-  const simple = suggestStarts(analysis).map(({ start, signChange }): Offer => ({ kind: 'signChange', start, ...signChange }));
+  const simple = suggestStarts(analysis).map(({ start, signChange }): Offer => ({
+    kind: 'signChange',
+    start,
+    ...signChange,
+  }));
   const multiple = zeros
     .filter(({ multiplicity }) => multiplicity > 1)
     .map(({ x, multiplicity }): Offer => {
@@ -32,5 +45,10 @@ export const startText = (start: Rational): string => decimalText(start, decimal
 export function signClaim({ x, y }: Point<Rational>): Claim {
   const start = call('f', roundedExpr(x, decimalPlacesOf(x)));
   const value = roundedExpr(y, Math.max(RESULT_PLACES, 1 - magnitudeOf(y)));
-  return { kind: 'chain', start, work: linksOf(start, [value]), result: [{ relation: y.s < 0n ? '<' : '>', to: whole(0) }] };
+  return {
+    kind: 'chain',
+    start,
+    work: linksOf(start, [value]),
+    result: [{ relation: y.s < 0n ? '<' : '>', to: whole(0) }],
+  };
 }
