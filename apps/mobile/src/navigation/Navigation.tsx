@@ -39,6 +39,16 @@ export function Navigation(): ReactElement {
     };
   }, [isReady]);
 
+  useEffect(() => {
+    if (!isReady) return;
+    // Without its code there is no sync, and the stored content stays as it is.
+    const started = import('../data/content/sync').then(
+      ({ startContentSync }) => startContentSync(),
+      () => undefined,
+    );
+    return () => void started.then((stop) => stop?.());
+  }, [isReady]);
+
   return (
     <NavigationContainer
       linking={linking}

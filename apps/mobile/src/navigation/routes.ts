@@ -18,14 +18,14 @@ export type Routes = {
   NewtonCoach: { f: string; start?: string };
   Graph: { f: string; section?: Section } & SectionInputs;
   Share: { f: string; label?: string };
-  Exercises: undefined;
+  Exercises: { level?: string } | undefined;
   Exercise: { id: string };
-  Practice: { task?: string; level?: string; seed?: string } | undefined;
+  Practice: { task?: string; level?: string; seed?: string; only?: string } | undefined;
   Progress: undefined;
   Topics: undefined;
   Topic: { id: string };
   More: undefined;
-  Ask: { f?: string; section?: Section; method?: Method; step?: string } | undefined;
+  Ask: { f?: string; topic?: string; step?: string } | undefined;
   About: undefined;
   Licences: undefined;
 };

@@ -5,3 +5,5 @@ export { type Diagnosis, type DiagnosisCode, isMistake, type Mistake, MISTAKES }
 export * from './nextTask';
 export * from './progress';
 export * from './task';
+export * from './hints';
+export { questionForStep } from './marking/step';

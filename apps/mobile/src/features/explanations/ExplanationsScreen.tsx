@@ -8,7 +8,7 @@ import { StorageFailure, useRefresh } from '../../ui/refresh';
 import { messages } from './messages';
 import { TopicRow } from './TopicRow';
 
-export default function ExplanationsScreen({ navigation }: ScreenProps<'Explanations'>): ReactElement {
+export default function ExplanationsScreen({ navigation }: ScreenProps<'Topics'>): ReactElement {
   const t = useMessages(messages);
   const { language } = useLocale();
   const topics = useTopics();

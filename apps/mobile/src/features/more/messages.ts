@@ -1,6 +1,7 @@
 import { type Catalogue } from '@curve-sketch/language/catalogue';
 
 export const messages = {
+  appName: { en: 'Curve Sketching Study', de: 'Kurvendiskussion lernen' },
   ask: { en: 'Ask the author', de: 'Frag den Autor' },
   askDetail: {
     en: 'Stuck? Send your question by e-mail.',

@@ -4,8 +4,9 @@ import { expansionSteps, type Step } from '@curve-sketch/core/steps';
 import { refusalText } from '@curve-sketch/language/refusals';
 import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useEffect, useMemo } from 'react';
 import { Button, EmptyState, Screen, useLocale, useMessages } from '..';
+import { currentFunction } from '../../data/currentFunction';
 import { messages } from './messages';
 
 export interface StudiedFunction {
@@ -37,6 +38,10 @@ export function WithFunction({ f: param, children }: WithFunctionProps): ReactEl
     const studied = { f, analysis: analyse(cubic), expansion: written ? expansionSteps(written, cubic) : [] };
     return { ok: true, studied } as const;
   }, [f]);
+
+  useEffect(() => {
+    if (reading.ok) currentFunction.set(f);
+  }, [reading, f]);
 
   if (reading.ok) return children(reading.studied);
   const toInput = (): void => navigation.navigate('AnalyseTab', { screen: 'Input', params: { f }, pop: true });
