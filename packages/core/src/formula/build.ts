@@ -109,3 +109,24 @@ export const opposite = (expr: Expr): Expr =>
   isNumber(expr, '0')
     ? expr
     : sumOfTerms(termsOf(expr).map(({ sign, value }) => ({ sign: sign === '-' ? '+' : '-', value })));
+
+function hasSameHead(left: Expr, right: Expr): boolean {
+  if (left.kind === 'number' && right.kind === 'number') {
+    return left.digits === right.digits && left.tenTo === right.tenTo && !left.rounded === !right.rounded;
+  }
+  if (left.kind === 'symbol' && right.kind === 'symbol') return left.name === right.name && left.index === right.index;
+  if (left.kind === 'sum' && right.kind === 'sum')
+    return left.terms.every(({ sign }, at) => sign === right.terms[at]?.sign);
+  if (left.kind === 'call' && right.kind === 'call') return left.name === right.name && left.primes === right.primes;
+  if (left.kind === 'root' && right.kind === 'root') return left.degree === right.degree;
+  if (left.kind === 'infinity' && right.kind === 'infinity') return left.sign === right.sign;
+  return left.kind === right.kind;
+}
+
+/** Whether the two are written alike, but for the dots of a product. */
+export function isSame(left: Expr, right: Expr | undefined): boolean {
+  if (left === right) return true;
+  if (!right || !hasSameHead(left, right)) return false;
+  const [ours, theirs] = [childrenOf(left), childrenOf(right)];
+  return ours.length === theirs.length && ours.every((child, at) => isSame(child, theirs[at]));
+}

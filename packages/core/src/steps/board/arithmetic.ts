@@ -46,6 +46,13 @@ export function addingUp(board: Board, values: readonly Quadratic[], shown: read
   return [plain, sum(...expanded)];
 }
 
+export const putInto = (board: Board, of: Polynomial, x: Expr): Expr =>
+  sum(
+    ...termsWithExponents(of).map(([coefficient, exponent]) =>
+      exponent === 0 ? board.exact(coefficient) : scaled(board.exact(coefficient), power(x, exponent), times),
+    ),
+  );
+
 /** Puts x into the polynomial, then works out powers, products and the sum, one kind of operation to a line. */
 export function substitution(board: Board, of: Polynomial, x: Quadratic): Expr[] {
   const value = valueAt(of, x);
@@ -53,18 +60,17 @@ export function substitution(board: Board, of: Polynomial, x: Quadratic): Expr[]
   const shownX = show(x);
   const terms = termsWithExponents(of).map(([coefficient, exponent]) => {
     const factor = board.exact(coefficient);
-    if (exponent === 0) return { value: coefficient, putIn: factor, raised: factor, multiplied: factor };
+    if (exponent === 0) return { value: coefficient, raised: factor, multiplied: factor };
     const powerOfX = raise(x, exponent);
     const raised = scaled(factor, exponent === 1 ? shownX : show(powerOfX, power(shownX, exponent)), times);
     const product = multiply(coefficient, powerOfX);
     return {
       value: product,
-      putIn: scaled(factor, power(shownX, exponent), times),
       raised,
       multiplied: show(product, raised),
     };
   });
-  const putIn = sum(...terms.map((term) => term.putIn));
+  const putIn = putInto(board, of, shownX);
   if (signOf(x) === 0) return [putIn];
   return [
     putIn,

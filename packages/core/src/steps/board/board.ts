@@ -7,6 +7,7 @@ import {
   type Expr,
   hasExactForm,
   isRounded,
+  isSame,
   type Link,
   linksOf,
   num,
@@ -79,7 +80,10 @@ export class Board {
 
   /** Exact where that is handy, else rounded. `from` is the calculation that the student gets it by. */
   show(value: Real, from?: Expr): Expr {
-    return this.recomputable(isHandy(value) ? this.exact(value) : this.precision.round(value), from);
+    const exact = isHandy(value) ? this.exact(value) : null;
+    // Nobody gets a fraction or a root out of rounded numbers.
+    const staysExact = exact && (!from || isPlainNumber(exact) || !isRounded(from));
+    return this.recomputable(staysExact ? exact : this.precision.round(value), from);
   }
 
   /** The decimal of an exact formula that has no simpler form, such as a cube root or a cosine. */
@@ -120,11 +124,10 @@ export class Board {
 
   /** Leaves out work that only repeats its neighbour. */
   chain(start: Expr, work: readonly Expr[], result: readonly Expr[], solves?: Subject): Chain {
-    const prints = [start, ...work, ...result.slice(0, 1)].map((expr) => JSON.stringify(expr));
     const kept = work.filter(
       (expr, index) =>
-        prints[index + 1] !== prints[index + 2] &&
-        prints[index + 1] !== prints[0] &&
+        !isSame(expr, work[index + 1] ?? result[0]) &&
+        !isSame(expr, start) &&
         !(isPlainNumber(expr) && isRounded(expr)),
     );
     const forms = [...kept, ...result];

@@ -6,18 +6,15 @@ import {
   fraction,
   negative,
   pointClaim,
-  power,
   product,
   type Relation,
-  scaled,
-  sum,
   symbol,
-  termsWithExponents,
   times,
   whole,
   X,
 } from '../../formula';
 import { rational } from '../../number';
+import { putInto } from '../board/arithmetic';
 import { type Board } from '../board/board';
 import { unknown } from '../equations/rearrange';
 import { writeY } from './points';
@@ -37,11 +34,8 @@ export const ORIGIN_SYMMETRY = comparison('=', TURNED);
 export function writeSymmetry(board: Board): void {
   const { cubic, symmetry, inflection } = board.analysis;
   const f = polynomialOf(cubic);
-  const putIn = termsWithExponents(f).map(([coefficient, exponent]) =>
-    exponent === 0 ? board.exact(coefficient) : scaled(board.exact(coefficient), power(negative(X), exponent), times),
-  );
   const mirrored = f.map((coefficient, exponent) => (exponent % 2 === 1 ? coefficient.neg() : coefficient));
-  board.write('mirrorX', board.chain(MIRRORED, [sum(...putIn)], [board.polynomial(mirrored)]), {
+  board.write('mirrorX', board.chain(MIRRORED, [putInto(board, f, negative(X))], [board.polynomial(mirrored)]), {
     answer: { kind: 'polynomial', value: mirrored },
   });
   board.write('notAxisSymmetric', comparison('≠', call('f', X)), { ask: 'askAxisSymmetry' });

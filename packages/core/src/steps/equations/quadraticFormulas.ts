@@ -40,7 +40,7 @@ type Show = (value: Quadratic, from?: Expr) => Expr;
 
 /** Working is exact unless the solutions can only be given as decimals. */
 function numbersForSolutions(board: Board, centre: Rational, discriminant: Rational, reach: Rational): Show {
-  if (discriminant.s < 0n) return (value, from) => board.show(value, from);
+  if (discriminant.s < 0n) return board.numbersFor(discriminant);
   const solution = add(centre, multiply(squareRoot(discriminant), reach));
   return isRational(solution) ? (value) => board.exact(value) : board.numbersFor(solution);
 }
@@ -96,13 +96,13 @@ export function solveByPq(board: Board, quadratic: Polynomial, solves: Subject, 
   const shownSquare = show(half.mul(half), power(shownHalf, 2));
   // An odd p over 2 is already in its lowest terms.
   const isHalvedAlready = p.d === 1n && half.d === 2n && board.form === 'fraction';
-  const shownD = show(discriminant);
   const work = [
     minus(power(fraction(P, TWO), 2), Q),
     minus(power(halved, 2), shownQ),
     ...(isHalvedAlready ? [] : [minus(power(shownHalf, 2), shownQ)]),
     ...addingUp(board, [half.mul(half), q.neg()], [shownSquare, opposite(shownQ)]),
   ];
+  const shownD = show(discriminant, work[work.length - 1]);
   if (!writeDiscriminant(board, discriminant, shownD, work)) return;
 
   const [letters, putIn, centre] = [negative(fraction(P, TWO)), negative(halved), half.neg()];
@@ -130,12 +130,12 @@ export function solveByAbc(board: Board, quadratic: Polynomial, solves: Subject,
   const [square, rest, twiceA] = [b.mul(b), a.mul(c).mul(rational(-4)), a.mul(rational(2))];
   const discriminant = square.add(rest);
   const show = numbersForSolutions(board, b.neg().div(twiceA), discriminant, twiceA.inverse());
-  const shownD = show(discriminant);
   const work = [
     minus(power(B, 2), product(whole(4), A, C)),
     minus(power(shownB, 2), times(whole(4), shownA, shownC)),
     ...addingUp(board, [square, rest], [show(square), show(rest)]),
   ];
+  const shownD = show(discriminant, work[work.length - 1]);
   if (!writeDiscriminant(board, discriminant, shownD, work)) return;
 
   const [letters, putIn, bottom] = [product(TWO, A), times(TWO, shownA), board.exact(twiceA)];

@@ -56,6 +56,7 @@ function writeLine(board: Board, name: 't' | 'n', line: Line, shownSlope: Expr):
     pointSlope(name === 't' ? TANGENT_SLOPE : NORMAL_SLOPE, X0, call('f', X0)),
     pointSlope(shownSlope, x, y),
   ];
+  if (!isZero(slope)) board.recomputable(decimalOf(slope), shownSlope);
   if (!isZero(slope) && !isZero(through.x)) {
     const offset = slope.mul(through.x);
     const constants = addingUp(board, [offset.neg(), through.y], [opposite(show(offset, times(shownSlope, x))), y]);

@@ -43,12 +43,12 @@ function depress(board: Board, show: Show, a: Shown, b: Shown, c: Shown): Pick<D
   ): Shown => {
     const values = terms.map(([value]) => value);
     const value = values.reduce((total, term) => total.add(term));
-    const shown = show(value);
     const added = addingUp(
       board,
       values,
       terms.map(([term, from]) => ([b.shown, c.shown].includes(from) ? from : show(term, from))),
     );
+    const shown = show(value, added[0]);
     const chain = board.chain(name, [formula(A, B, C), formula(a.shown, b.shown, c.shown), ...added], [shown]);
     board.write(name === P ? 'newP' : 'newQ', chain, { answer: { kind: 'number', value } });
     return { value, shown };
@@ -93,7 +93,6 @@ export function findZerosByCardano(board: Board): void {
   const halfQ = { value: half, shown: show(half, over(q.shown, 2)) };
   const thirdP = { value: third, shown: show(third, over(p.shown, 3)) };
   const [square, cube] = [half.mul(half), third.mul(third).mul(third)];
-  const delta = { value: square.add(cube), shown: show(square.add(cube)) };
   const powers = (first: Expr, second: Expr): Expr => sum(power(first, 2), power(second, 3));
   const work = [
     powers(over(Q, 2), over(P, 3)),
@@ -101,6 +100,7 @@ export function findZerosByCardano(board: Board): void {
     powers(halfQ.shown, thirdP.shown),
     ...addingUp(board, [square, cube], [show(square, power(halfQ.shown, 2)), show(cube, power(thirdP.shown, 3))]),
   ];
+  const delta = { value: square.add(cube), shown: show(square.add(cube), work[work.length - 1]) };
   board.write('cardanoDiscriminant', board.chain(DELTA, work, [delta.shown]), {
     role: 'discriminant',
     answer: { kind: 'number', value: delta.value },

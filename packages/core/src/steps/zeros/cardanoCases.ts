@@ -119,7 +119,7 @@ export function oneRealZero(board: Board, { p, halfQ, delta, shift }: Depressed)
       3,
     );
     const value = isRational(radicand) ? cubeRootIfRational(radicand) : null;
-    const shown = value ? board.show(value) : board.approximate(formula);
+    const shown = value ? board.show(value, last) : board.approximate(formula);
     const work = [
       root(join(MINUS_HALF_Q, root(DELTA)), 3),
       root(join(shownCentre, root(delta.shown)), 3),
@@ -166,7 +166,9 @@ export function oneRealZero(board: Board, { p, halfQ, delta, shift }: Depressed)
 export function threeRealZeros(board: Board, { p, halfQ, thirdP, shift }: Depressed): void {
   const radius = squareRoot(thirdP.value.neg());
   const exactRadius = board.exact(radius);
-  const shownRadius = isRational(radius) ? board.show(radius) : board.approximate(exactRadius);
+  const shownRadius = isRational(radius)
+    ? board.show(radius, root(opposite(thirdP.shown)))
+    : board.approximate(exactRadius);
   const radiusWork = [
     root(negative(fraction(P, THREE))),
     root(negative(fraction(p.shown, THREE))),

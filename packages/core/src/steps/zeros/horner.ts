@@ -1,7 +1,7 @@
 import { divideOutZero, type Polynomial, smallestIntegers, valueAt } from '../../algebra';
-import { call, type Chain, type ListClaim, product, whole } from '../../formula';
+import { call, type Chain, hasExactForm, type ListClaim, product, whole } from '../../formula';
 import { type IntegerCubic, isRational, isZero, ONE, rational, type Rational, ZERO } from '../../number';
-import { substitution } from '../board/arithmetic';
+import { putInto, substitution } from '../board/arithmetic';
 import { againstZero, type Board } from '../board/board';
 import { solveQuadratic } from '../equations/quadratic';
 import { divideBothSides, NOUGHT, solutionClaim } from '../equations/rearrange';
@@ -19,7 +19,9 @@ const divisorList = (of: ListClaim['of'], divisors: readonly number[]): ListClai
 
 /** The left side's value at a candidate. It is f only where nothing was scaled. */
 function trial(board: Board, left: Polynomial, x: Rational, isF: boolean): Chain {
-  const [putIn = NOUGHT, ...work] = substitution(board, left, x);
+  // A candidate too long to work by hand goes into the calculator whole, never rounded.
+  const byHand = hasExactForm(x) || isZero(valueAt(left, x));
+  const [putIn = NOUGHT, ...work] = byHand ? substitution(board, left, x) : [putInto(board, left, board.exact(x))];
   const value = valueAt(left, x);
   const result = [board.show(value)];
   const chain = isF

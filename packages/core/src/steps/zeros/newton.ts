@@ -52,7 +52,10 @@ function writeFirstStep(board: Board, { x, fx, dfx }: NewtonIteration, next: New
   const step = fx.div(dfx);
   const ratio = fraction(value, slope);
   const added = addingUp(board, [x, step.neg()], [board.exact(x), opposite(board.show(step, ratio))]);
-  const result = hasExactForm(next.x) && ![value, slope].some(isRounded) ? board.result(next.x) : [board.show(next.x)];
+  const result =
+    hasExactForm(next.x) && ![value, slope, ...added].some(isRounded)
+      ? board.result(next.x)
+      : [board.show(next.x, added[0])];
   board.write(
     'newtonFirstStep',
     board.chain(unknown(1), [newtonFormula(unknown(0)), minus(board.exact(x), ratio), ...added], result),
