@@ -16,6 +16,8 @@ const untranspiled = [
   '@noble',
   'uuid',
   'marked',
+  'fast-check',
+  'pure-rand',
   'lucide-react-native',
 ];
 

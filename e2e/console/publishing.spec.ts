@@ -56,6 +56,7 @@ test('a new author sets the password, writes a topic with a video, publishes, an
   await page.goto('/explanations');
   await page.getByText('Revision for Friday').click();
   await expect(page.getByText('<b>Look</b>')).toBeVisible();
+  await page.getByTestId('play-video').click();
   await expectToPlay(page.locator('video'));
 });
 

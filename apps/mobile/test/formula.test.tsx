@@ -8,7 +8,7 @@ const parsed = parseTerm('-999.9999x^3 + 123.4567x^2 - 765.4321x + 0.0001');
 if (!parsed.ok) throw new Error('The test’s own term was refused');
 const claim = definitionOf(parsed.value.cubic);
 
-const drawings = () => screen.container.queryAll(({ type }) => type === 'RNSVGSvgView');
+const drawings = () => screen.container.queryAll(({ type }) => type.startsWith('RNSVGSvgView'));
 const scrollViews = () => screen.container.queryAll(({ type }) => type === 'RCTScrollView');
 
 async function layOutAt(width: number): Promise<{ width: number; height: number }> {

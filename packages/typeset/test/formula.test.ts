@@ -21,7 +21,7 @@ describe('a piece', () => {
     expect(bar!.y).toBeLessThan(bottom!.y);
   });
 
-  it('looks the same with its digits put in afterwards as when typeset afresh', () => {
+  it('looks the same with its digits put in afterwards as when typeset afresh', async () => {
     const shapes: ((m: number, n: number) => string)[] = [
       (m, n) => `\\frac{${m}}{${n}}x^{2}`,
       (m, n) => `x_{1,2} = ${m}{,}${n}`,
@@ -31,7 +31,7 @@ describe('a piece', () => {
       (m, n) => `${m}\\hspace{${n % 4}em}x`,
     ];
     const numeral = fc.oneof(fc.nat(9), fc.nat(99_999_999));
-    fc.assert(
+    await fc.assert(
       fc.property(fc.constantFrom(...shapes), numeral, numeral, (shape, m, n) => {
         const [cached, fresh] = [drawPiece(shape(m, n)), drawDirectly(shape(m, n))];
         expect(glyphOutlines(cached)).toEqual(glyphOutlines(fresh));

@@ -46,9 +46,9 @@ describe('setting lines', () => {
     expect(linesOf(setLines([[[piece('a', 10)]], [[piece('b', 10)]]], 7000))).toEqual(['a', 'b']);
   });
 
-  it('keeps every piece in order, and is too wide only where one piece is', () => {
+  it('keeps every piece in order, and is too wide only where one piece is', async () => {
     const widths = fc.array(fc.array(fc.integer({ min: 300, max: 12_000 }), { minLength: 1 }), { minLength: 1 });
-    fc.assert(
+    await fc.assert(
       fc.property(widths, fc.integer({ min: 4000, max: 30_000 }), (links, room) => {
         const row = links.map((link, i) => link.map((width, j) => piece(`${i}.${j}`, width)));
         const drawing = setLines([row], room);

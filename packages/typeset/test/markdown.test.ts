@@ -41,9 +41,9 @@ describe('Markdown', () => {
     expect(parseMarkdown('![a graph](https://example.org/a.png)')).toEqual([paragraph(text('a graph'))]);
   });
 
-  it('reads any mix of marks without failing', () => {
+  it('reads any mix of marks without failing', async () => {
     const mark = fc.constantFrom('$', '$$', '\\', '*', '_', '\n', '- ', '> ', '`', '[', '](', ')', '|', '<', 'x', ' ');
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(mark, { maxLength: 40, size: 'max' }), (marks) => {
         expect(JSON.stringify(parseMarkdown(`Start\n\n${marks.join('')}`))).toContain('Start');
       }),

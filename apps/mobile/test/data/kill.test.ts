@@ -31,7 +31,7 @@ test('killing the process in the middle of writes loses no confirmed write and l
     const rows = await database.savedFunctions.find({ sort: [{ rank: 'desc' }] }).exec();
 
     expect([confirmed, confirmed + BATCH]).toContain(rows.length);
-    expect(JSON.stringify(rows)).toBe(JSON.stringify(savedRows(rows.length)));
+    expect(JSON.stringify(rows.map((row) => row.toJSON()))).toBe(JSON.stringify(savedRows(rows.length)));
     expect(connection.getAllSync('PRAGMA integrity_check', [])).toEqual([{ integrity_check: 'ok' }]);
     await database.close();
     connection.close();

@@ -1,6 +1,6 @@
 import { cubicOf } from '@curve-sketch/core/algebra';
 import { rational } from '@curve-sketch/core/number';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {
   getQueryMatcher,
   getSortComparator,

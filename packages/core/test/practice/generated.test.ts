@@ -182,8 +182,8 @@ describe('grading', () => {
     ).toEqual([]);
   });
 
-  it('gives the same exercise for the same seed, whatever the seed', () => {
-    fc.assert(
+  it('gives the same exercise for the same seed, whatever the seed', async () => {
+    await fc.assert(
       fc.property(
         fc.integer(),
         fc.constantFrom(...TASK_TYPES),
