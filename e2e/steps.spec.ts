@@ -28,7 +28,7 @@ async function openNewton(page: Page, start: string): Promise<void> {
   await shown(page, 'method-newton').click();
   await expect(shown(page, 'newton-start')).toHaveValue('0');
   await shown(page, 'newton-start').click();
-  await shown(page, 'key-delete').click();
+  await shown(page, 'key-backspace').click();
   await shown(page, `key-${start}`).click();
 }
 
@@ -144,7 +144,7 @@ test('a comparison leads to the steps of a method', async ({ page }) => {
   await shown(page, 'open-compare').click();
   await expect(shown(page, 'compare-factoring')).toContainText('absolute term is not 0');
   await expect(shown(page, 'compare-horner')).toContainText('Quickest by hand');
-  await shown(page, 'compare-formula').click();
+  await shown(page, 'compare-formula').getByRole('button').click();
   await expect(shown(page, 'method-formula')).toBeChecked();
 });
 

@@ -3,7 +3,7 @@ import { findingsFor, type SchoolOptions, type Section } from '@curve-sketch/cor
 import { sectionTitles } from '@curve-sketch/language/steps';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon, space, Text, Touchable, useMessages, useTheme } from '../../../ui';
 import { Graph } from '../../../ui/graph';
 import { Findings, useSpokenFindings } from '../../../ui/steps';
@@ -40,6 +40,8 @@ export const SectionCard = memo(function SectionCard(props: SectionCardProps): R
     <Touchable
       role="link"
       label={`${title}. ${teaser ? t(teaser) : spoken}`}
+      // A browser names the link by its contents, spoken formulas included, which voice control can then match.
+      {...(Platform.OS === 'web' && { 'aria-label': undefined })}
       testID={`card-${section}`}
       onPress={() => onOpen(section)}
       style={[styles.card, { borderColor: colors.rule }]}
