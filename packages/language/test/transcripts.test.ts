@@ -38,7 +38,9 @@ test.each(Object.entries(cases).flatMap(([name, term]) => LANGUAGES.map((languag
       ['zeros, other school', stepsFor('zeros', analysis, { ...other, method: 'horner' })],
       ['extrema, other school', stepsFor('extrema', analysis, other)],
     ].filter(([, steps]) => steps.length > 0);
-    const text = workings.map(([title, steps]) => `# ${title}\n${transcript(steps, usualLocale(language))}\n`).join('\n');
+    const text = workings
+      .map(([title, steps]) => `# ${title}\n${transcript(steps, usualLocale(language))}\n`)
+      .join('\n');
     expect(text).not.toMatch(/[{}]|undefined|\+ −|− −/);
     await expect(`${term}\n\n${text}`).toMatchFileSnapshot(`transcripts/${name}.${language}.txt`);
   },

@@ -1,15 +1,9 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-import {
-  addRxPlugin,
-  createRxDatabase,
-  type RxCollection,
-  type RxCollectionCreator,
-  type RxDatabaseCreator,
-} from 'rxdb/plugins/core';
+import { addRxPlugin, createRxDatabase, type RxCollectionCreator, type RxDatabaseCreator } from 'rxdb/plugins/core';
 import { RxDBMigrationSchemaPlugin } from 'rxdb/plugins/migration-schema';
-import { firstValueFrom } from 'rxjs';
 import { type Collections, collections, type Database } from './collections';
+import { resetFailedMigrations } from './failedMigrations';
 
 addRxPlugin(RxDBMigrationSchemaPlugin);
 
@@ -19,15 +13,6 @@ async function hashFunction(input: unknown): Promise<string> {
   return bytesToHex(sha256(utf8ToBytes(input)));
 }
 
-// RxDB's automatic migration takes an earlier run's stored failure for this run's, and so never recovers from one.
-async function migrate(collection: RxCollection): Promise<void> {
-  if (!(await collection.migrationNeeded())) return;
-  const state = collection.getMigrationState();
-  await state.startMigration();
-  const { status, error } = await firstValueFrom(state.$);
-  if (status !== 'DONE') throw new Error(`Migrating ${collection.name} failed: ${error?.message ?? status}`);
-}
-
 /** Resolves once every collection has been migrated to its schema. */
 export async function createDatabase(
   platform: Pick<RxDatabaseCreator, 'storage' | 'multiInstance'>,
@@ -35,9 +20,8 @@ export async function createDatabase(
 ): Promise<Database> {
   const database = await createRxDatabase<Collections>({ ...platform, name: 'curve-sketch', hashFunction });
   try {
-    const manual = Object.entries(creators).map(([name, creator]) => [name, { ...creator, autoMigrate: false }]);
-    const added = await database.addCollections(Object.fromEntries(manual) as typeof creators);
-    for (const collection of Object.values<RxCollection>(added)) await migrate(collection);
+    await resetFailedMigrations(database, creators);
+    await database.addCollections(creators);
     return database;
   } catch (error) {
     // Frees the name for another try.

@@ -30,11 +30,26 @@ export const SavedRow = memo(function SavedRow({ row, isEditing, onEdit, onDelet
   return (
     <SwipeToDelete onSwipe={askToDelete}>
       <View style={[styles.row, { borderColor: colors.rule }]}>
-        <Touchable label={t('edit', { name })} testID="saved-function" onPress={() => onEdit(row)} style={styles.function}>
-          {row.label ? <Text variant="caption" tone={isEditing ? 'accent' : 'quiet'}>{row.label}</Text> : null}
+        <Touchable
+          label={t('edit', { name })}
+          testID="saved-function"
+          onPress={() => onEdit(row)}
+          style={styles.function}
+        >
+          {row.label ? (
+            <Text variant="caption" tone={isEditing ? 'accent' : 'quiet'}>
+              {row.label}
+            </Text>
+          ) : null}
           <Formula claim={definition} size={18} color={isEditing ? 'accent' : 'ink'} />
         </Touchable>
-        <IconButton label={t('deleteNamed', { name })} icon={Trash} color="quiet" testID="delete-saved" onPress={askToDelete} />
+        <IconButton
+          label={t('deleteNamed', { name })}
+          icon={Trash}
+          color="quiet"
+          testID="delete-saved"
+          onPress={askToDelete}
+        />
       </View>
     </SwipeToDelete>
   );

@@ -8,7 +8,10 @@ const SLOP = 12;
 const THRESHOLD = 72;
 
 /** Follows a swipe to the left. `onSwipe` must keep its identity while the finger is down. */
-export function SwipeToDelete({ onSwipe, children }: PropsWithChildren<{ readonly onSwipe: () => void }>): ReactElement {
+export function SwipeToDelete({
+  onSwipe,
+  children,
+}: PropsWithChildren<{ readonly onSwipe: () => void }>): ReactElement {
   const { colors } = useTheme();
   const [offset, setOffset] = useState(0);
   const { panHandlers } = useMemo(
@@ -29,17 +32,29 @@ export function SwipeToDelete({ onSwipe, children }: PropsWithChildren<{ readonl
   return (
     <View {...panHandlers} testID="swipeable" style={styles.frame}>
       {offset > 0 && (
-        <View style={[styles.behind, { width: offset, backgroundColor: colors[offset >= THRESHOLD ? 'wrong' : 'outline'] }]}>
+        <View
+          style={[styles.behind, { width: offset, backgroundColor: colors[offset >= THRESHOLD ? 'wrong' : 'outline'] }]}
+        >
           <Icon as={Trash} color="page" />
         </View>
       )}
       {/* A mouse that drags the row would otherwise also click it. */}
-      <View style={{ transform: [{ translateX: -offset }], pointerEvents: offset > 0 ? 'none' : 'auto' }}>{children}</View>
+      <View style={{ transform: [{ translateX: -offset }], pointerEvents: offset > 0 ? 'none' : 'auto' }}>
+        {children}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', userSelect: 'none', ...(Platform.OS === 'web' && { touchAction: 'pan-y' }) },
-  behind: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center', paddingLeft: space.xl, overflow: 'hidden' },
+  behind: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    paddingLeft: space.xl,
+    overflow: 'hidden',
+  },
 });
